@@ -1,0 +1,1 @@
+"""Coldre's API and club console."""

@@ -1,0 +1,1 @@
+"""Sign-in by emailed code, sessions and account deletion."""

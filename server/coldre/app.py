@@ -1,0 +1,38 @@
+"""The application factory."""
+
+from pathlib import Path
+
+from flask import Flask
+from flask_migrate import Migrate
+from redis import Redis
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from coldre.api import register_api
+from coldre.config import REDIS_OPTIONS, Config
+from coldre.errors import register_error_handlers
+from coldre.events.server import init_events
+from coldre.extensions import db, jwt, limiter, mail
+from coldre.jobs import init_celery
+
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+
+
+def create_app(config: Config) -> Flask:
+    app = Flask("coldre", static_folder=None)
+    app.config.update(config)
+
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    app.extensions["redis"] = Redis.from_url(config["REDIS_URL"], **REDIS_OPTIONS)
+    jwt.init_app(app)
+    limiter.init_app(app)
+    mail.init_app(app)
+    init_celery(app)
+    init_events(app)
+
+    register_api(app)
+    register_error_handlers(app)
+
+    proxy_count = config["TRUSTED_PROXY_COUNT"]
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=min(proxy_count, 1))  # type: ignore[method-assign]  # Flask's documented way to add middleware.
+    return app

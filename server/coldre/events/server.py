@@ -1,0 +1,44 @@
+"""The Socket.IO server. Events carry no data: they tell a device what to fetch over HTTP."""
+
+from flask import Flask
+from flask_jwt_extended import decode_token
+from flask_jwt_extended.exceptions import JWTExtendedException
+from flask_socketio import ConnectionRefusedError as SocketRefusedError
+from flask_socketio import join_room
+from jwt import PyJWTError
+from socketio import RedisManager
+
+from coldre.accounts.sessions import find_token_user
+from coldre.config import NETWORK_TIMEOUT_SECONDS
+from coldre.errors import ErrorCode
+from coldre.extensions import socketio
+
+MAX_MESSAGE_BYTES = 4096
+
+
+def init_events(app: Flask) -> None:
+    socketio.init_app(
+        app,
+        async_mode="threading",
+        # Without long polling, a load balancer needs no sticky sessions.
+        transports=["websocket"],
+        max_http_buffer_size=MAX_MESSAGE_BYTES,
+        cors_allowed_origins=app.config["SOCKETIO_ALLOWED_ORIGINS"],
+        client_manager=RedisManager(
+            app.config["REDIS_URL"],
+            channel=f"{app.config['REDIS_KEY_PREFIX']}events",
+            redis_options={"socket_connect_timeout": NETWORK_TIMEOUT_SECONDS},
+        ),
+    )
+    socketio.on_event("connect", _authenticate_connection)
+
+
+def _authenticate_connection(auth: object = None) -> None:
+    token = auth.get("token") if isinstance(auth, dict) else None
+    try:
+        claims = decode_token(str(token))
+    except (JWTExtendedException, PyJWTError) as error:
+        raise SocketRefusedError(ErrorCode.UNAUTHORIZED) from error
+    if claims["type"] != "access" or find_token_user(None, claims) is None:
+        raise SocketRefusedError(ErrorCode.UNAUTHORIZED)
+    join_room(claims["sid"])

@@ -1,0 +1,85 @@
+from contextlib import contextmanager
+
+import pytest
+from flask_migrate import upgrade
+from sqlalchemy import event
+
+from coldre.app import create_app
+from coldre.config import load_config
+from coldre.extensions import Base, db, mail
+from dev.environment import create_temporary_environment, delete_redis_keys
+from tests.support import Device, serve_app
+
+
+@pytest.fixture(scope="session")
+def environment():
+    with create_temporary_environment() as environment:
+        yield environment
+
+
+@pytest.fixture(scope="session")
+def session_app(environment):
+    config = load_config(environment)
+    config["CELERY"] |= {"task_always_eager": True, "task_eager_propagates": True}
+    app = create_app({**config, "TESTING": True})
+    with app.app_context():
+        upgrade()
+    return app
+
+
+@pytest.fixture
+def app(session_app):
+    """The application, with empty tables and no Redis keys. Celery tasks run inline."""
+    yield session_app
+    with session_app.app_context():
+        for table in reversed(Base.metadata.sorted_tables):
+            db.session.execute(table.delete())
+        db.session.commit()
+    delete_redis_keys(session_app.config["REDIS_KEY_PREFIX"])
+
+
+@pytest.fixture
+def client(app):
+    return app.test_client()
+
+
+@pytest.fixture
+def outbox(app):
+    """The mail sent during the test."""
+    with mail.record_messages() as messages:
+        yield messages
+
+
+@pytest.fixture
+def sign_in(app):
+    """Return a function that signs an email in on a new device."""
+    return lambda email="ana@example.com": Device.sign_in(app, email)
+
+
+@pytest.fixture
+def server_url(app):
+    """The address of the application, served over HTTP and WebSocket on loopback."""
+    with serve_app(app) as url:
+        yield url
+
+
+@pytest.fixture
+def record_statements(app):
+    """Return a context manager that yields the list of SQL statements run inside it."""
+
+    @contextmanager
+    def record():
+        statements = []
+
+        def append_statement(connection, cursor, statement, *args):
+            statements.append(statement)
+
+        with app.app_context():
+            engine = db.engine
+        event.listen(engine, "before_cursor_execute", append_statement)
+        try:
+            yield statements
+        finally:
+            event.remove(engine, "before_cursor_execute", append_statement)
+
+    return record
