@@ -1,0 +1,43 @@
+/** The most that a stream holds in memory at once. */
+const CHUNK_BYTE_COUNT = 256 * 1024;
+
+export interface ByteSource {
+  readonly sizeBytes: number;
+  read(byteCount: number): Promise<Uint8Array>;
+}
+
+export interface ByteSink {
+  write(bytes: Uint8Array): Promise<void>;
+}
+
+export type ByteProducer = (sink: ByteSink) => Promise<void>;
+
+/** A file is missing, truncated, altered, or encrypted under another key. */
+export class DamagedFileError extends Error {
+  override name = "DamagedFileError";
+}
+
+export async function readExactly(
+  source: ByteSource,
+  byteCount: number,
+): Promise<Uint8Array> {
+  const bytes = await source.read(byteCount);
+  if (bytes.length !== byteCount) {
+    throw new DamagedFileError(
+      `Expected ${byteCount} bytes, read ${bytes.length}`,
+    );
+  }
+  return bytes;
+}
+
+/** Copies the next `byteCount` bytes of `source` in chunks. */
+export async function copyBytes(
+  source: ByteSource,
+  sink: ByteSink,
+  byteCount = source.sizeBytes,
+): Promise<void> {
+  for (let offset = 0; offset < byteCount; offset += CHUNK_BYTE_COUNT) {
+    const chunkByteCount = Math.min(CHUNK_BYTE_COUNT, byteCount - offset);
+    await sink.write(await readExactly(source, chunkByteCount));
+  }
+}
