@@ -1,0 +1,32 @@
+const preset = require("jest-expo/jest-preset");
+
+const untranspiledPackages = ["color", "pdfjs-dist"];
+
+const createProject = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  resolver: "react-native-reanimated/jest/resolver",
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+  transform: {
+    "\\.mjs$": [
+      "babel-jest",
+      { caller: { name: "metro", bundler: "metro", platform } },
+    ],
+  },
+  transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+    pattern.replace("(?!(", `(?!(${untranspiledPackages.join("|")}|`),
+  ),
+  setupFiles: [
+    "react-native-gesture-handler/jestSetup",
+    "<rootDir>/test/support/setup.js",
+  ],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    createProject("ios"),
+    // Tests that render nothing (.ts) do not depend on the platform and run once.
+    { ...createProject("android"), testMatch: ["**/*.test.tsx"] },
+  ],
+};

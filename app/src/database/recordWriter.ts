@@ -1,0 +1,114 @@
+import { Mutex } from "async-mutex";
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import { logFailure } from "@/common/logging";
+import type { Clock } from "@/platform/clock";
+
+import type { RecordRepository } from "./recordRepository";
+import { createRecordSet, type RecordSet, type SyncedRecord } from "./records";
+import type { RecordTable } from "./recordTable";
+
+/** A record before RecordWriter gives it its `updatedAt`. */
+type Unstamped<Row> = Omit<Row, "updatedAt">;
+
+export type RecordEdits = {
+  [Name in keyof RecordSet]?: Unstamped<RecordSet[Name][number]>[];
+};
+
+/** Writes that keep `updatedAt` and queue nothing. Each is one transaction. */
+export interface RecordCommitter {
+  upsert(records: RecordSet): void;
+  replaceAll(records: RecordSet): void;
+}
+
+export interface RecordWriter {
+  /** `revision` increments after every commit. */
+  store: StoreApi<{ revision: number }>;
+  /** Saves the user's edit: stamps it, marks it manual, queues it for sync and commits it. */
+  edit(getEdits: () => RecordEdits): Promise<void>;
+  /** Runs `task` with no edit in progress, so that the sync queue and the records agree. Not reentrant. */
+  runExclusive<Result>(
+    task: (committer: RecordCommitter) => Result | Promise<Result>,
+  ): Promise<Result>;
+}
+
+interface Dependencies {
+  clock: Clock;
+  repository: RecordRepository;
+  changeQueue: { enqueue(records: RecordSet): Promise<void> };
+  attachmentStore: { remove(localPath: string): void };
+}
+
+export function createRecordWriter({
+  clock,
+  repository,
+  changeQueue,
+  attachmentStore,
+}: Dependencies): RecordWriter {
+  const mutex = new Mutex();
+  const store = createStore(() => ({ revision: 0 }));
+
+  function commit(write: () => void): void {
+    const previousPaths = repository.listLocalPaths();
+    write();
+    removeReleasedFiles(previousPaths);
+    store.setState(({ revision }) => ({ revision: revision + 1 }));
+  }
+
+  function removeReleasedFiles(previousPaths: Set<string>): void {
+    try {
+      const currentPaths = repository.listLocalPaths();
+      for (const path of previousPaths) {
+        if (!currentPaths.has(path)) attachmentStore.remove(path);
+      }
+    } catch (error) {
+      // The commit stands; the next start-up removes the files.
+      logFailure("removeReleasedFiles", error);
+    }
+  }
+
+  /** Stamps later than the stored version, so that an edit wins even on a clock that is behind. */
+  function stamp<Row extends SyncedRecord>(
+    table: RecordTable<Row>,
+    rows: Unstamped<Row>[] = [],
+  ) {
+    return rows.map((row) => {
+      const previous = table.find(row.id);
+      const earliestMs = previous ? Date.parse(previous.updatedAt) + 1 : 0;
+      const updatedAt = new Date(
+        Math.max(clock.getEpochMs(), earliestMs),
+      ).toISOString();
+      return { ...row, updatedAt };
+    });
+  }
+
+  const markManual = <Row>(row: Row) => ({
+    ...row,
+    source: "manual" as const,
+    removedByClub: false,
+  });
+
+  const committer: RecordCommitter = {
+    upsert: (records) => commit(() => repository.upsert(records)),
+    replaceAll: (records) => commit(() => repository.replaceAll(records)),
+  };
+
+  return {
+    store,
+    edit: (getEdits) =>
+      mutex.runExclusive(async () => {
+        const edits = getEdits();
+        const records = createRecordSet({
+          firearms: stamp(repository.firearms, edits.firearms).map(markManual),
+          documents: stamp(repository.documents, edits.documents).map(
+            markManual,
+          ),
+          attachments: stamp(repository.attachments, edits.attachments),
+        });
+        // Queue first: a crash in between leaves a redundant entry, never an unsynced edit.
+        await changeQueue.enqueue(records);
+        committer.upsert(records);
+      }),
+    runExclusive: (task) => mutex.runExclusive(() => task(committer)),
+  };
+}
