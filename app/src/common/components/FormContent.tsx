@@ -1,0 +1,56 @@
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { createStylesHook } from "../theme/createStylesHook";
+import { layout } from "../theme/layout";
+import { spacing } from "../theme/tokens";
+
+const useStyles = createStylesHook(({ colors }) => ({
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    backgroundColor: colors.background,
+  },
+}));
+
+interface Props {
+  children: ReactNode;
+  /** The main button, which stays above the keyboard. */
+  footer?: ReactNode;
+}
+
+/** Scrolls the focused field clear of the keyboard and the footer. */
+export function FormContent({ children, footer }: Props): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + spacing.xl}
+        contentContainerStyle={layout.content}
+        keyboardShouldPersistTaps="handled"
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {footer && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            style={styles.footer}
+            onLayout={(event) =>
+              setFooterHeight(event.nativeEvent.layout.height)
+            }
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { createStylesHook } from "../theme/createStylesHook";
+import { layout } from "../theme/layout";
+import { radii } from "../theme/tokens";
+
+import { Icon, type IconName } from "./Icon";
+
+const useStyles = createStylesHook(({ colors }) => ({
+  tile: {
+    width: 44,
+    height: 44,
+    borderRadius: radii.input,
+    backgroundColor: colors.primaryContainer,
+  },
+}));
+
+/** The tinted square that leads a row; it holds an icon or `children`. */
+export function IconTile({
+  icon,
+  children,
+}: {
+  icon?: IconName;
+  children?: ReactNode;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.tile, layout.centered]}>
+      {icon ? <Icon name={icon} /> : children}
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import type { common as source } from "../en/common";
+import type { Translation } from "../translation";
+
+export const common: Translation<typeof source> = {
+  appName: "Coldre",
+  back: "Voltar",
+  cancel: "Cancelar",
+  close: "Fechar",
+  delete: "Excluir",
+  dismiss: "Dispensar",
+  edit: "Editar",
+  loading: "Carregando",
+  moreActions: "Mais ações",
+  retry: "Tentar de novo",
+  save: "Salvar",
+  actionFailed: "Não deu certo. Tente de novo.",
+  saveFailed:
+    "Não foi possível salvar. O que você digitou continua aqui; confira o espaço livre do celular e tente de novo.",
+  filledFromFile: "Preenchido a partir do arquivo",
+  pickDate: "Escolher {{field}} no calendário",
+  datePlaceholder: "DD/MM/AAAA",
+  formats: { date: "DD/MM/YYYY", time: "HH:mm", dayjsLocale: "pt-br" },
+  today: "Hoje",
+  yesterday: "Ontem",
+  todayAt: "hoje às {{time}}",
+  yesterdayAt: "ontem às {{time}}",
+  dateAt: "{{date}} às {{time}}",
+  discard: {
+    title: "Descartar alterações?",
+    message: "O que você preencheu ainda não foi salvo.",
+    confirm: "Descartar",
+    cancel: "Continuar editando",
+  },
+  tabs: {
+    collection: "Acervo",
+    documents: "Documentos",
+    club: "Clube",
+    settings: "Ajustes",
+  },
+  validation: {
+    tooLong: "O texto é longo demais.",
+    dateInvalid: "Informe a data como DD/MM/AAAA.",
+    expiryBeforeIssue: "A validade não pode ser anterior à emissão.",
+    kindRequired: "Escolha o tipo de documento.",
+    numberRequired: "O número é obrigatório para este documento.",
+    serialRequired: "O número de série é obrigatório.",
+    serialTooLong: "O número de série pode ter até 40 caracteres.",
+    typeRequired: "Escolha o tipo de arma.",
+  },
+};
