@@ -1,7 +1,6 @@
 import type { Cryptography } from "@/platform/cryptography";
 
 import {
-  type ByteProducer,
   type ByteSink,
   type ByteSource,
   DamagedFileError,
@@ -22,21 +21,24 @@ export interface CipherParameters {
 }
 
 /** Encrypts what `produce` writes, under a random nonce, into `output`. */
-export async function encryptStream(
+export async function encryptStream<Result>(
   { cryptography, key, preamble }: CipherParameters,
   output: ByteSink,
-  produce: ByteProducer,
-): Promise<void> {
+  produce: (plaintext: ByteSink) => Promise<Result>,
+): Promise<Result> {
   const nonce = cryptography.randomBytes(NONCE_BYTE_COUNT);
   const header = Uint8Array.of(...preamble, ...nonce);
   const cipher = cryptography.createCipheriv(ALGORITHM, key, nonce);
   cipher.setAAD(header);
 
   await output.write(header);
-  await produce({ write: (bytes) => output.write(cipher.update(bytes)) });
+  const result = await produce({
+    write: (bytes) => output.write(cipher.update(bytes)),
+  });
   // GCM has no padding, so final() returns no bytes.
   cipher.final();
   await output.write(cipher.getAuthTag());
+  return result;
 }
 
 /**

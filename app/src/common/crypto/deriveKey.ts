@@ -16,7 +16,10 @@ export function deriveKey(
       iterationCount,
       KEY_BYTE_COUNT,
       "sha256",
-      (error, key) => (key ? resolve(key) : reject(error)),
+      (error, key) => {
+        if (key) resolve(key);
+        else reject(new Error("PBKDF2 returned no key", { cause: error }));
+      },
     );
   });
 }

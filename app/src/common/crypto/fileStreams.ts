@@ -1,6 +1,6 @@
 import type { FileStore } from "@/platform/fileStore";
 
-import type { ByteProducer, ByteSource } from "./byteStream";
+import type { ByteSink, ByteSource } from "./byteStream";
 
 /** Keeps the file open while `consume` runs. */
 export async function readFile<Result>(
@@ -17,15 +17,15 @@ export async function readFile<Result>(
 }
 
 /** Leaves no partial file when `produce` or a write fails. */
-export async function writeFile(
+export async function writeFile<Result>(
   fileStore: FileStore,
   uri: string,
-  produce: ByteProducer,
-): Promise<void> {
+  produce: (sink: ByteSink) => Promise<Result>,
+): Promise<Result> {
   try {
     const writer = fileStore.openWriter(uri);
     try {
-      await produce(writer);
+      return await produce(writer);
     } finally {
       writer.close();
     }

@@ -9,6 +9,7 @@ import {
   copyBytes,
   DamagedFileError,
 } from "@/common/crypto/byteStream";
+import { type ContentDigest, digestStream } from "@/common/crypto/digestStream";
 import { readFile, writeFile } from "@/common/crypto/fileStreams";
 import type { Cryptography } from "@/platform/cryptography";
 import type { FileStore } from "@/platform/fileStore";
@@ -20,11 +21,9 @@ const COPY_DIRECTORY = "decrypted";
 // A file name holds 255 bytes, and a code point takes up to 4.
 const MAX_STEM_LENGTH = 60;
 
-export interface StoredFile {
+/** The digest is the plaintext's. */
+export interface StoredFile extends ContentDigest {
   localPath: string;
-  /** Of the plaintext, as is `sha256`. */
-  sizeBytes: number;
-  sha256: string;
 }
 
 export interface DecryptedCopy {
@@ -73,20 +72,15 @@ export function createAttachmentStore({
 
   async function importStream(produce: ByteProducer): Promise<StoredFile> {
     const localPath = cryptography.randomUUID();
-    const hash = cryptography.createHash("sha256");
-    let sizeBytes = 0;
-    const produceMeasured: ByteProducer = (plaintext) =>
-      produce({
-        write(bytes) {
-          hash.update(bytes);
-          sizeBytes += bytes.length;
-          return plaintext.write(bytes);
-        },
-      });
-    await writeFile(fileStore, getStoredUri(localPath), (output) =>
-      encryptStream(cipherParameters, output, produceMeasured),
+    const digest = await writeFile(
+      fileStore,
+      getStoredUri(localPath),
+      (output) =>
+        encryptStream(cipherParameters, output, (plaintext) =>
+          digestStream(cryptography, produce, plaintext),
+        ),
     );
-    return { localPath, sizeBytes, sha256: hash.digest("hex") };
+    return { localPath, ...digest };
   }
 
   async function decryptTo(localPath: string, sink: ByteSink): Promise<void> {

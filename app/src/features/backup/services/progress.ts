@@ -1,0 +1,58 @@
+import type { ByteSink, ByteSource } from "@/common/crypto/byteStream";
+
+export class CancelledError extends Error {
+  override name = "CancelledError";
+}
+
+export interface TaskControl {
+  /** Aborting rejects the task with CancelledError at its next chunk. */
+  signal: AbortSignal;
+  /** Receives each whole percentage once. */
+  onProgress: (percent: number) => void;
+}
+
+interface ProgressTracker {
+  trackSink(sink: ByteSink): ByteSink;
+  trackSource(source: ByteSource): ByteSource;
+}
+
+export function throwIfCancelled(signal: AbortSignal): void {
+  // React Native's AbortSignal has no throwIfAborted().
+  if (signal.aborted) throw new CancelledError("The signal was aborted");
+}
+
+/** Wraps streams so that the bytes passing through them count towards `totalBytes`. */
+export function createProgressTracker(
+  { signal, onProgress }: TaskControl,
+  totalBytes: number,
+): ProgressTracker {
+  let processedBytes = 0;
+  let reportedPercent = 0;
+
+  function addBytes(byteCount: number): void {
+    throwIfCancelled(signal);
+    processedBytes += byteCount;
+    const percent = Math.floor(100 * Math.min(processedBytes / totalBytes, 1));
+    if (percent > reportedPercent) {
+      reportedPercent = percent;
+      onProgress(percent);
+    }
+  }
+
+  return {
+    trackSink: (sink) => ({
+      async write(bytes) {
+        await sink.write(bytes);
+        addBytes(bytes.length);
+      },
+    }),
+    trackSource: (source) => ({
+      sizeBytes: source.sizeBytes,
+      async read(byteCount) {
+        const bytes = await source.read(byteCount);
+        addBytes(bytes.length);
+        return bytes;
+      },
+    }),
+  };
+}
