@@ -36,6 +36,7 @@ class ErrorCode(StrEnum):
     NOT_FOUND = auto()
     TOO_LARGE = auto()
     TOO_MANY_REQUESTS = auto()
+    CURSOR_EXPIRED = auto()
     HASH_MISMATCH = auto()
     UNSUPPORTED_MEDIA_TYPE = auto()
     QUOTA_EXCEEDED = auto()

@@ -10,6 +10,9 @@ from psycopg import sql
 from redis import Redis
 from sqlalchemy import make_url
 
+# boto3 reads this from the process environment, which child processes inherit.
+os.environ["AWS_EC2_METADATA_DISABLED"] = "true"
+
 LOOPBACK_HOST = "127.0.0.1"
 DATABASE_URL = os.environ.get("DATABASE_URL") or "postgresql://localhost:5432/coldre_dev"
 REDIS_URL = os.environ.get("REDIS_URL") or "redis://localhost:6379/0"
@@ -29,8 +32,10 @@ DEV_ENVIRONMENT = {
     "S3_BUCKET": "coldre-media",
     "S3_ACCESS_KEY_ID": "development",
     "S3_SECRET_ACCESS_KEY": "development",
-    "AWS_EC2_METADATA_DISABLED": "true",
 }
+RELAXED_RATE_LIMITS = dict.fromkeys(
+    ("AUTH_LIMIT_PER_ADDRESS", "CODE_LIMIT_PER_EMAIL", "VERIFY_LIMIT_PER_EMAIL"), "10000 per minute"
+)
 
 
 def connect_to_maintenance_database(database_url: str) -> psycopg.Connection:

@@ -8,6 +8,7 @@ from flask import Flask
 from coldre.app import create_app
 from coldre.config import load_config
 from dev.environment import DEV_ENVIRONMENT
+from dev.purchases import FAKE_VERIFIERS
 
 OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
 
@@ -18,4 +19,6 @@ def render_openapi(app: Flask) -> str:
 
 
 if __name__ == "__main__":
-    OPENAPI_PATH.write_text(render_openapi(create_app(load_config(DEV_ENVIRONMENT))))
+    OPENAPI_PATH.write_text(
+        render_openapi(create_app(load_config(DEV_ENVIRONMENT), FAKE_VERIFIERS))
+    )

@@ -4,6 +4,7 @@ from collections.abc import Callable
 from typing import Any, ClassVar, Protocol, TypeVar
 
 import flask
+from apispec import APISpec
 from marshmallow import Schema
 
 _View = TypeVar("_View", bound=Callable[..., Any])
@@ -13,6 +14,7 @@ class _ViewDecorator(Protocol):
 
 class Api:
     ERROR_SCHEMA: ClassVar[type[Schema]]
+    spec: APISpec
     def __init__(self, app: flask.Flask, *, spec_kwargs: dict[str, object]) -> None: ...
     def register_blueprint(self, blueprint: Blueprint) -> None: ...
 

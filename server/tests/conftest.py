@@ -8,20 +8,23 @@ from coldre.app import create_app
 from coldre.config import load_config
 from coldre.extensions import Base, db, mail
 from dev.environment import create_temporary_environment, delete_redis_keys
-from tests.support import Device, serve_app
+from dev.purchases import FAKE_VERIFIERS
+from dev.serving import serve_app
+from dev.storage import run_s3_server
+from tests.support import Device
 
 
 @pytest.fixture(scope="session")
 def environment():
-    with create_temporary_environment() as environment:
-        yield environment
+    with create_temporary_environment() as environment, run_s3_server() as s3_variables:
+        yield environment | s3_variables
 
 
 @pytest.fixture(scope="session")
 def session_app(environment):
     config = load_config(environment)
     config["CELERY"] |= {"task_always_eager": True, "task_eager_propagates": True}
-    app = create_app({**config, "TESTING": True})
+    app = create_app({**config, "TESTING": True}, FAKE_VERIFIERS)
     with app.app_context():
         upgrade()
     return app

@@ -1,12 +1,8 @@
 import re
-from contextlib import contextmanager
-from threading import Thread
 
 from flask.testing import FlaskClient
-from werkzeug.serving import make_server
 
 from coldre.accounts.sessions import create_session, create_tokens
-from dev.environment import LOOPBACK_HOST
 
 
 class Device(FlaskClient):
@@ -27,13 +23,3 @@ class Device(FlaskClient):
 
 def read_code(message):
     return re.search(r"\b\d{6}\b", message.body).group()
-
-
-@contextmanager
-def serve_app(app):
-    server = make_server(LOOPBACK_HOST, 0, app, threaded=True)
-    Thread(target=server.serve_forever, args=(0.01,), daemon=True).start()
-    try:
-        yield f"http://{LOOPBACK_HOST}:{server.port}"
-    finally:
-        server.shutdown()

@@ -1,0 +1,1 @@
+"""Store purchases and the plan that they grant."""

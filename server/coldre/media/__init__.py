@@ -1,0 +1,1 @@
+"""Attachment files in S3-compatible storage."""

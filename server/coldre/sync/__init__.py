@@ -1,0 +1,1 @@
+"""Last-write-wins sync of firearms, documents and attachment records."""
