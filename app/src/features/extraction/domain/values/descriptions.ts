@@ -1,0 +1,38 @@
+import { foldText, splitWords } from "../text/words";
+import type { FirearmField } from "../vocabulary/labels";
+
+import { findCalibreStart, readCalibre } from "./calibres";
+import { readName } from "./names";
+import { findKnownMake, findProducts, isFirearm } from "./products";
+
+export type FirearmValues = Partial<Record<FirearmField, string>>;
+
+/** Reads an unlabelled description, such as "Pistola Taurus G2C 9mm". */
+export function readDescription(text: string): FirearmValues {
+  const folded = foldText(text);
+  const [product] = findProducts(splitWords(text, folded));
+  if (product && !isFirearm(product.meaning)) return {};
+
+  const calibreStart = findCalibreStart(folded);
+  const calibre =
+    calibreStart < 0 ? null : readCalibre(text.slice(calibreStart), true);
+  const beforeCalibre = calibreStart < 0 ? text : text.slice(0, calibreStart);
+  const make = findKnownMake(beforeCalibre);
+  const modelText = make
+    ? beforeCalibre.slice(make.end).replace(/^\.?[ /]+/, "")
+    : "";
+  const model = /^[(,;]/.test(modelText)
+    ? null
+    : readName(modelText.split(/ [–—-] /)[0] ?? "", true);
+  return {
+    firearmType: product?.meaning,
+    make:
+      make &&
+      text.slice(
+        make.start,
+        make.end + (/\.A\.$/.test(text.slice(0, make.end + 1)) ? 1 : 0),
+      ),
+    model: model ?? undefined,
+    calibre: calibre ?? undefined,
+  };
+}

@@ -1,0 +1,204 @@
+import type { ExtractedFirearm } from "../extractedFields";
+
+import { parseList } from "./grammar";
+
+export type FirearmField = keyof ExtractedFirearm;
+export type DateField = "issueDate" | "expiryDate" | "validFrom";
+
+/** "description" is a product's free text; "other" is a label whose value the app does not use. */
+export type LabelField =
+  FirearmField | DateField | "number" | "description" | "other";
+
+export interface LabelDefinition {
+  field: LabelField;
+  phrases: string[];
+  /** Of several values for one field, the one with the lowest rank wins. Defaults to 0. */
+  rank?: number;
+  /** Too common in prose to count unless it has a colon or stands alone. */
+  isAmbiguous?: boolean;
+}
+
+/** The ranks of the sources of an issue date. */
+export const ISSUE_RANKS = {
+  examination: 1,
+  dateline: 2,
+  signature: 3,
+  bareDate: 4,
+  validFrom: 5,
+};
+
+function withFirearmNoun(list: string): string[] {
+  return parseList(list).flatMap((phrase) => [
+    phrase,
+    `${phrase} da arma`,
+    `${phrase} da arma de fogo`,
+    `${phrase} do armamento`,
+    `${phrase} do produto`,
+    `${phrase} of firearm`,
+    `firearm ${phrase}`,
+  ]);
+}
+
+function withDateNoun(list: string): string[] {
+  return parseList(list).flatMap((phrase) => [
+    phrase,
+    `data de ${phrase}`,
+    `dt ${phrase}`,
+    `date of ${phrase}`,
+    `${phrase} date`,
+  ]);
+}
+
+/** Phrases are written without accents, in lower case, with "#" for any spelling of "number". */
+export const LABELS: LabelDefinition[] = [
+  { field: "number", phrases: ["#", "sob #", "sob o #"] },
+  {
+    field: "expiryDate",
+    phrases: [
+      ...withDateNoun(`
+        validade, vencimento, expiracao, vigencia, termino da validade, fim da validade,
+        final da validade, termino da vigencia, fim da vigencia, validade final, limite de validade,
+        expiry, expiration`),
+      ...parseList(`
+        prazo de validade, periodo de validade, prazo de vigencia, periodo de vigencia, valido, valida,
+        valido ate, valida ate, validade ate, vigente, vigente ate, vence, vencendo, expira, expirando,
+        vigorara, expires, expires on, valid, valid until, valid to, valid through, valid thru, validity,
+        validity period, period of validity, exp date, vence em, expira em`),
+    ],
+  },
+  {
+    field: "expiryDate",
+    isAmbiguous: true,
+    rank: 1,
+    phrases: [
+      ...withDateNoun("termino, fim, final, retorno, end"),
+      ...parseList(
+        "val, venc, exp, ate, until, periodo autorizado, periodo do transporte",
+      ),
+    ],
+  },
+  {
+    field: "validFrom",
+    phrases: [
+      ...withDateNoun(
+        "inicio da validade, inicio da vigencia, validade inicial, effective",
+      ),
+      ...parseList(
+        "valid from, valido a partir de, valida a partir de, valido desde, valida desde",
+      ),
+    ],
+  },
+  {
+    field: "validFrom",
+    isAmbiguous: true,
+    phrases: withDateNoun("inicio, inicial, start"),
+  },
+  {
+    field: "issueDate",
+    phrases: [
+      ...withDateNoun("emissao, expedicao, concessao, issue, issuance"),
+      ...parseList(`
+        emitido, emitida, expedido, expedida, concedido, concedida, emitido em, emitida em, expedido em,
+        expedida em, concedido em, concedida em, issued, issued on, date issued, local e data de emissao,
+        local e data de expedicao, data e hora de emissao, data hora de emissao`),
+    ],
+  },
+  {
+    field: "issueDate",
+    rank: ISSUE_RANKS.examination,
+    phrases: parseList(`
+      data da avaliacao, data do exame, data do teste, data da prova, data da vistoria, data da inspecao,
+      data da pericia, data da realizacao, data da aplicacao, avaliado em, avaliada em, examinado em,
+      examinada em, avaliacao realizada, exame realizado, teste realizado, vistoria realizada,
+      avaliacao psicologica em, avaliacao psicologica realizada, data da avaliacao psicologica,
+      date of examination, examination date, date of assessment, assessment date, date of inspection,
+      inspection date`),
+  },
+  {
+    field: "issueDate",
+    rank: ISSUE_RANKS.signature,
+    phrases: parseList(`
+      assinado eletronicamente, assinada eletronicamente, assinado digitalmente, assinada digitalmente,
+      assinado em, digitally signed, electronically signed, signed electronically`),
+  },
+  {
+    field: "issueDate",
+    rank: ISSUE_RANKS.bareDate,
+    isAmbiguous: true,
+    phrases: parseList("data, date, dated, local e data"),
+  },
+  {
+    field: "firearmType",
+    phrases: [...withFirearmNoun("especie, tipo, type"), "weapon type"],
+  },
+  {
+    field: "firearmType",
+    isAmbiguous: true,
+    phrases: parseList(
+      "arma, arma de fogo, armamento, produto, firearm, weapon, product",
+    ),
+  },
+  { field: "make", phrases: withFirearmNoun("marca, make, brand") },
+  {
+    field: "make",
+    rank: 1,
+    phrases: withFirearmNoun("fabricante, manufacturer, fabr"),
+  },
+  { field: "model", phrases: [...withFirearmNoun("modelo, model"), "mod"] },
+  {
+    field: "calibre",
+    phrases: [
+      ...withFirearmNoun("calibre, caliber"),
+      ...parseList("cal, calib, calibre nominal"),
+    ],
+  },
+  {
+    field: "serial",
+    phrases: [
+      ...withFirearmNoun("serie, # de serie, serial, serial #, numeracao"),
+      ...parseList(
+        "# da arma, # da arma de fogo, arma #, s #, # s, sn, numeracao de serie",
+      ),
+    ],
+  },
+  {
+    field: "registrationNo",
+    phrases: withFirearmNoun(`
+      sigma, sinarm, cad sinarm, cadastro sinarm, cadastro no sinarm, cadastro sigma, cadastro no sigma,
+      registro sigma, registro no sigma, registro sinarm, registro no sinarm, sigma sinarm, sinarm sigma,
+      # de cadastro, cadastro #, registration #, reg #`),
+  },
+  {
+    field: "description",
+    isAmbiguous: true,
+    phrases: parseList(`
+      descricao, descricao do produto, descricao dos produtos, descricao do produto servico,
+      descricao da arma, discriminacao, especificacao, description`),
+  },
+  {
+    field: "other",
+    phrases: [
+      ...withDateNoun(
+        "nascimento, birth, impressao, filiacao, fabricacao, aquisicao, compra, consulta, saida",
+      ),
+      ...parseList(`
+        nome, nome completo, razao social, proprietario, cpf, cnpj, endereco, cep, nascido, nascida,
+        impresso, gerado, printed, orgao expedidor, orgao emissor, sfpc, sfpc de vinculacao, acabamento,
+        funcionamento, capacidade, capacidade de tiros, quantidade, quantidade de canos, # de canos,
+        # de tiros, # de raias, qtd, qtde, quant, tipo de alma, tipo de evento, tipo de funcionamento,
+        tipo de acervo, tipo sanguineo, pais, pais de origem, pais de fabricacao, comprimento do cano,
+        sentido da raia, categoria, abrangencia, finalidade, atividades autorizadas, amparo legal,
+        valor total, valor unitario, lote, ncm, cfop, name, owner, holder, address, quantity, qty,
+        barrel length, country, capacity`),
+    ],
+  },
+  {
+    field: "other",
+    isAmbiguous: true,
+    phrases: parseList(`
+      item, ordem, hora, origem, destino, motivo, titular, portador, acervo, alma, cano, canos, cor, uso,
+      grupo, situacao, sistema, resultado, unidade, un, unid, valor, codigo, uf, cidade, municipio, local,
+      telefone, assinatura, observacao, observacoes, obs, restricoes, classificacao, placa, chassi,
+      status, action, finish, notes, signature, purpose, conditions`),
+  },
+];

@@ -1,0 +1,41 @@
+import { parseList } from "./grammar";
+
+/** Whose data a part of the page holds. */
+export type Section =
+  | "main"
+  | "holder"
+  | "thirdParty"
+  | "examiner"
+  | "ammunition"
+  | "otherDocument";
+
+export const SECTION_HEADINGS: Record<Section, string[]> = {
+  main: parseList(`
+    arma, armas, arma de fogo, armas de fogo, armamento, produto, produtos, produtos controlados,
+    armas e municoes, arma e municao, conclusao, resultado, parecer, finalidade, observacoes, documento,
+    firearm, firearms`),
+  holder: parseList(`
+    proprietario, titular, portador, adquirente, comprador, requerente, avaliado, interessado, atirador,
+    associado, pessoais, holder, owner, applicant`),
+  thirdParty: parseList(`
+    fornecedor, vendedor, loja, estabelecimento, emitente, clube, entidade, entidade de tiro, destino,
+    origem, local de destino, local de origem, transportador, transportadora, veiculo, supplier, dealer,
+    seller, destination, vehicle`),
+  examiner: parseList(`
+    avaliador, avaliadora, instrutor, instrutora, instrutor de armamento e tiro, iat, examinador,
+    psicologo, psicologa, armeiro, responsavel tecnico, profissional, credenciamento, examiner, instructor`),
+  ammunition: parseList(
+    "municao, municoes, insumos, acessorios, ammunition, accessories",
+  ),
+  otherDocument: parseList(
+    "nota fiscal, aquisicao, certificado de registro, cr, registro anterior",
+  ),
+};
+
+/** May surround the noun of a heading: "Dados do avaliador responsável". */
+export const HEADING_MODIFIERS = new Set(
+  parseList(`
+    dados, identificacao, informacoes, caracteristicas, descricao, relacao, qualificacao, responsavel,
+    credenciado, credenciada, autorizado, autorizada, autorizadas, autorizados, transportada,
+    transportadas, a, o, s, details, information`),
+);
