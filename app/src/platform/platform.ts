@@ -12,6 +12,7 @@ import type { FileViews } from "./fileViews";
 import type { ImageEncoder } from "./imageEncoder";
 import type { KeyValueStore } from "./keyValueStore";
 import type { Notifications } from "./notifications";
+import type { LiveChannel, PushGateway } from "./pushGateway";
 import type { SecureStore } from "./secureStore";
 import type { TextRecognizer } from "./textRecognizer";
 
@@ -21,6 +22,8 @@ export interface Platform {
   billing: Billing;
   biometrics: Biometrics;
   clock: Clock;
+  /** A factory, because the live connection is built after the entry point. */
+  createPushGateway: (liveChannel: LiveChannel) => PushGateway;
   cryptography: Cryptography;
   databaseDriver: DatabaseDriver;
   device: Device;

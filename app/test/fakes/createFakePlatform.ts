@@ -2,6 +2,9 @@ import nodeCrypto from "node:crypto";
 
 import type { Cryptography } from "@/platform/cryptography";
 import type { Platform } from "@/platform/platform";
+import type { LiveChannel } from "@/platform/pushGateway";
+
+import { FakePushGateway } from "../../dev/FakePushGateway";
 
 import { FakeBilling } from "./FakeBilling";
 import { FakeBiometrics } from "./FakeBiometrics";
@@ -26,12 +29,16 @@ export function createFakePlatform() {
   const clock = new FakeClock();
   const fileStore = new FakeFileStore();
   const cryptography: Cryptography = nodeCrypto;
-  return {
+  const notifications = new FakeNotifications(clock);
+  const pushGateway = new FakePushGateway(notifications);
+  const platform = {
     // Not a URL, so a test that calls the API without starting a server opens no socket.
     apiUrl: "",
     billing: new FakeBilling(clock),
     biometrics: new FakeBiometrics(),
     clock,
+    createPushGateway: (liveChannel: LiveChannel) =>
+      pushGateway.attach(liveChannel),
     cryptography,
     databaseDriver: new MemoryDatabaseDriver(),
     device: new FakeDevice(),
@@ -42,8 +49,9 @@ export function createFakePlatform() {
     fileViews: createFakeFileViews(fileStore),
     imageEncoder: new FakeImageEncoder(fileStore),
     keyValueStore: new FakeKeyValueStore(),
-    notifications: new FakeNotifications(clock),
+    notifications,
     secureStore: new FakeSecureStore(),
     textRecognizer: new FakeTextRecognizer(fileStore),
   } satisfies Platform;
+  return { ...platform, pushGateway };
 }

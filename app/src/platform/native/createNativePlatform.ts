@@ -15,11 +15,13 @@ import { createImageEncoder } from "./imageEncoder";
 import { createNotifications } from "./notifications";
 import { PdfView } from "./PdfView";
 import { PhotoView } from "./PhotoView";
+import { createNativePushGateway } from "./pushGateway";
 import { createSecureStore } from "./secureStore";
 import { createTextRecognizer } from "./textRecognizer";
 
 export function createNativePlatform(apiUrl: string): Platform {
   const fileStore = createFileStore();
+  const notifications = createNotifications();
   return {
     apiUrl,
     billing: createBilling(),
@@ -28,6 +30,8 @@ export function createNativePlatform(apiUrl: string): Platform {
       getEpochMs: () => Date.now(),
       getMonotonicMs: () => performance.now(),
     },
+    createPushGateway: (liveChannel) =>
+      createNativePushGateway(liveChannel, notifications),
     cryptography: QuickCrypto,
     databaseDriver: createDatabaseDriver(),
     device: createDevice(),
@@ -38,7 +42,7 @@ export function createNativePlatform(apiUrl: string): Platform {
     fileViews: { PdfView, PhotoView },
     imageEncoder: createImageEncoder(),
     keyValueStore: AsyncStorage,
-    notifications: createNotifications(),
+    notifications,
     secureStore: createSecureStore(),
     textRecognizer: createTextRecognizer(),
   };
