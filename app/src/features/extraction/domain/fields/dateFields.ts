@@ -1,5 +1,6 @@
-import type { CalendarDate } from "@/common/dates/calendarDate";
+import { type CalendarDate, countDays } from "@/common/dates/calendarDate";
 
+import { getBoxesInRange } from "../layout/neighbors";
 import type { Pair } from "../pairing/pair";
 import type { Cell, Page } from "../text/page";
 import { createPhraseIndex, findPhrases } from "../text/phrases";
@@ -22,6 +23,8 @@ interface DateCandidates {
   expiry: Candidate[];
 }
 
+/** No document lasts over ten years, so an earlier date is that of an identity card. */
+const MAX_VALIDITY_DAYS = 11 * 365;
 const DOUBTFUL_PENALTY = 1.5;
 /** An empty label outranks the next source, but not a filled label of its own rank. */
 const EMPTY_LABEL_PENALTY = 0.25;
@@ -35,14 +38,18 @@ export function extractDates(document: ParsedDocument): Dates {
   const candidates: DateCandidates = { issue: [], expiry: [] };
   for (const { page, pairs } of document.pages) {
     for (const pair of pairs) addPair(candidates, document, page, pair, order);
-    for (const cell of page) addDateline(candidates, cell, order);
+    for (const cell of page) addDateline(candidates, page, cell, order);
   }
   const issueDate = chooseValue(candidates.issue);
   const expiryDate = chooseValue(candidates.expiry);
   // One of the two was misread, and nothing shows which.
   if (issueDate && expiryDate && expiryDate < issueDate)
     return { issueDate: null, expiryDate: null };
-  return { issueDate, expiryDate };
+  const isTooOld =
+    issueDate &&
+    expiryDate &&
+    countDays(issueDate, expiryDate) > MAX_VALIDITY_DAYS;
+  return { issueDate: isTooOld ? null : issueDate, expiryDate };
 }
 
 /** Day first, unless every date label is in English. */
@@ -71,7 +78,7 @@ function addPair(
   const isSignature = field === "issueDate" && rank === ISSUE_RANKS.signature;
   const ownership = isSignature
     ? "own"
-    : getDateOwnership(page, pair, document.ownSubjects);
+    : getDateOwnership(document, page, pair);
   // Reports and declarations often have no expiry, so a doubtful one is probably someone else's.
   const mayLackExpiry = document.kind === "report" || document.kind === "other";
   if (
@@ -125,6 +132,7 @@ function addPair(
 /** The "place, date" line above a signature. */
 function addDateline(
   candidates: DateCandidates,
+  page: Page,
   cell: Cell,
   order: DateOrder,
 ): void {
@@ -143,7 +151,19 @@ function addDateline(
     const citesDocument = cell.labels.some(
       ({ start, subject }) => start >= placeStart && subject,
     );
-    if (!hasLabel && !citesDocument)
+    if (!hasLabel && !citesDocument && !isBirthplace(page, cell))
       candidates.issue.push({ value: match.date, rank: ISSUE_RANKS.dateline });
   }
+}
+
+function isBirthplace(page: Page, cell: Cell): boolean {
+  const nearby = getBoxesInRange(
+    page,
+    cell.top - 2.5 * cell.fontSize,
+    cell.top + cell.fontSize / 2,
+  );
+  return nearby.some(
+    ({ folded, left }) =>
+      left < cell.right && /(?:nascimento|birth):?$/.test(folded),
+  );
 }

@@ -37,14 +37,17 @@ function getCandidates(mentions: Mention[], field: FirearmField): Candidate[] {
 }
 
 function listsSeveralFirearms(mentions: Mention[]): boolean {
+  const serialCount = getCandidates(mentions, "serial").length;
   const hasSeveral = (field: FirearmField): boolean =>
     countDistinctValues(getBestCandidates(getCandidates(mentions, field))) > 1;
   return (
     countDistinctValues(getCandidates(mentions, "firearmType")) > 1 ||
     hasSeveral("serial") ||
     hasSeveral("model") ||
-    (hasSeveral("make") && hasSeveral("calibre")) ||
-    (hasSeveral("registrationNo") &&
-      getCandidates(mentions, "serial").length === 0)
+    ((hasSeveral("make") ||
+      hasSeveral("calibre") ||
+      hasSeveral("registrationNo")) &&
+      serialCount === 0) ||
+    (hasSeveral("make") && hasSeveral("calibre"))
   );
 }

@@ -1,8 +1,10 @@
 import type { Pair } from "../pairing/pair";
 import { isListMarker } from "../text/labels";
+import type { Page } from "../text/page";
 import { readIdentifier, SINARM_NUMBER } from "../values/identifiers";
 
 import { type Candidate, chooseValue } from "./candidates";
+import { findSubjectToLeft, isInForeignSection } from "./ownership";
 import type { ParsedDocument } from "./parsedDocument";
 
 const TITLE_RANK = -1;
@@ -16,8 +18,9 @@ export function extractNumber(
   document: ParsedDocument,
   registrationNo: string | null,
 ): string | null {
-  const pairs = document.pages.flatMap((page) => page.pairs);
-  const candidates = pairs.flatMap((pair) => toCandidate(document, pair) ?? []);
+  const candidates = document.pages.flatMap(({ page, pairs }) =>
+    pairs.flatMap((pair) => toCandidate(document, page, pair) ?? []),
+  );
 
   const { title } = document;
   const afterTitle = title && readIdentifier(title.cell.text.slice(title.end));
@@ -37,6 +40,7 @@ export function extractNumber(
 
 function toCandidate(
   document: ParsedDocument,
+  page: Page,
   pair: Pair,
 ): Candidate | undefined {
   const { label, cell, text } = pair;
@@ -46,7 +50,7 @@ function toCandidate(
     label.field === "registrationNo" &&
     cell.folded.startsWith("regist", label.start);
   if (label.field !== "number" && !isLicenceNumber) return undefined;
-  const rank = getRank(document, pair);
+  const rank = getRank(document, page, pair);
   if (rank === undefined) return undefined;
 
   const value = readIdentifier(text);
@@ -68,9 +72,11 @@ function toCandidate(
 }
 
 function getRank(
-  { title, ownSubjects }: ParsedDocument,
+  document: ParsedDocument,
+  page: Page,
   { label, cell }: Pair,
 ): number | undefined {
+  const { title, ownSubjects } = document;
   const subjectIndex = label.subject
     ? ownSubjects.indexOf(label.subject)
     : BARE_NUMBER_RANK;
@@ -84,13 +90,7 @@ function getRank(
   if (subjectIndex < 0) return undefined;
 
   const isSpecific = subjectIndex === 0;
-  if (
-    !isSpecific &&
-    (cell.section === "thirdParty" ||
-      cell.section === "examiner" ||
-      cell.section === "otherDocument")
-  )
-    return undefined;
+  if (!isSpecific && isInForeignSection(document, cell)) return undefined;
   const startsCell = isListMarker(cell.folded.slice(0, label.start));
   if (label.subject)
     return startsCell || label.hasColon
@@ -105,5 +105,9 @@ function getRank(
       ? BARE_NUMBER_RANK + IN_SENTENCE_PENALTY
       : undefined;
   }
-  return startsCell && cell.section === "main" ? BARE_NUMBER_RANK : undefined;
+  const neighbor = findSubjectToLeft(page, cell);
+  const isOwn =
+    cell.section !== "holder" &&
+    (!neighbor || neighbor === "thirdParty" || ownSubjects.includes(neighbor));
+  return startsCell && isOwn ? BARE_NUMBER_RANK : undefined;
 }

@@ -1,40 +1,51 @@
-import { getRow } from "../layout/neighbors";
+import { getBoxesInRange, getOverlap, getRow } from "../layout/neighbors";
 import type { Pair } from "../pairing/pair";
 import type { Label } from "../text/labels";
 import type { Cell, Page } from "../text/page";
 import type { Subject } from "../vocabulary/documents";
 
+import type { ParsedDocument } from "./parsedDocument";
+
 /** Whether a value belongs to this document, to something that it mentions, or possibly to either. */
-export type Ownership = "own" | "foreign" | "doubtful";
+type Ownership = "own" | "foreign" | "doubtful";
 
 /** How many characters may separate a noun from a label that refers to it. */
 const MAX_REFERENCE_DISTANCE = 48;
+const MAX_LINE_PITCH = 2.2;
 const ENDS_CLAUSE = /[a-z\d)]\. |;| (?:que|a|para|to) [a-z]+r /;
 
 export function getDateOwnership(
+  document: ParsedDocument,
   page: Page,
   { label, cell }: Pair,
-  ownSubjects: Subject[],
 ): Ownership {
-  const isOwn = (subject: Subject): boolean => ownSubjects.includes(subject);
+  const isOwn = (subject: Subject): boolean =>
+    document.ownSubjects.includes(subject);
   if (label.subject) return isOwn(label.subject) ? "own" : "foreign";
 
   const antecedent = findAntecedent(cell, label);
   if (antecedent && isOwn(antecedent)) return "own";
-  if (antecedent)
-    return label.hasColon && antecedent !== "accreditation"
-      ? "doubtful"
-      : "foreign";
+  if (antecedent && canOwnDate(document, antecedent))
+    return label.hasColon ? "doubtful" : "foreign";
 
   if (cell.section === "examiner" && label.field === "expiryDate")
     return "foreign";
-  if (cell.section !== "main" && cell.section !== "ammunition")
+  if (isInForeignSection(document, cell) || cell.section === "holder")
     return "doubtful";
   const neighbor = findSubjectToLeft(page, cell);
-  if (neighbor === "accreditation") return "foreign";
-  return neighbor && !isOwn(neighbor) && neighbor !== "reference"
-    ? "doubtful"
-    : "own";
+  if (neighbor && isOwn(neighbor)) return "own";
+  if (neighbor && canOwnDate(document, neighbor)) return "doubtful";
+  return followsAccreditation(document, page, cell) ? "doubtful" : "own";
+}
+
+/** Whether `cell` is under a heading about another party or another document. */
+export function isInForeignSection(
+  { ownSubjects }: ParsedDocument,
+  { section }: Cell,
+): boolean {
+  if (section === "cr" || section === "invoice")
+    return !ownSubjects.includes(section);
+  return section === "thirdParty" || section === "examiner";
 }
 
 /** The noun that a label refers to: the CR in "CR nº 1, emitido em ..., válido até ...". */
@@ -45,28 +56,49 @@ export function findAntecedent(cell: Cell, label: Label): Subject | undefined {
     if (!previous) break;
     const gap = cell.folded.slice(previous.end, next.start);
     if (gap.length > MAX_REFERENCE_DISTANCE || ENDS_CLAUSE.test(gap)) break;
-    if (previous.subject === "reference") {
-      // "Portaria nº 1, válida até" is an accreditation; a cited law owns no date but its own.
-      return /^portaria/.test(cell.folded.slice(previous.start)) &&
-        previous.start === 0
-        ? "accreditation"
-        : undefined;
-    }
     if (previous.subject) return previous.subject;
-    const isLink =
-      previous.field === "issueDate" ||
-      previous.field === "validFrom" ||
-      previous.field === "number";
-    if (!isLink) break;
+    if (!["issueDate", "validFrom", "number"].includes(previous.field)) break;
     next = previous;
   }
   return undefined;
 }
 
-function findSubjectToLeft(page: Page, cell: Cell): Subject | undefined {
+/** The subject of the nearest label with one in the same row. */
+export function findSubjectToLeft(page: Page, cell: Cell): Subject | undefined {
   const neighbors = getRow(page, cell).filter(({ left }) => left < cell.left);
-  const label = neighbors
-    .flatMap(({ labels }) => labels)
-    .findLast(({ field }) => field !== "issueDate");
-  return label?.subject;
+  return neighbors.flatMap(({ labels }) => labels[0]?.subject ?? []).at(-1);
+}
+
+function canOwnDate(document: ParsedDocument, subject: Subject): boolean {
+  if (subject === "ordinance") return isAccreditation(document, subject);
+  return subject !== "reference" && subject !== "address";
+}
+
+/** On a report, an ordinance is the one that accredits the examiner; elsewhere it is a cited law. */
+function isAccreditation(
+  { kind }: ParsedDocument,
+  subject: Subject | undefined,
+): boolean {
+  return (
+    subject === "accreditation" ||
+    (subject === "ordinance" && kind === "report")
+  );
+}
+
+function followsAccreditation(
+  document: ParsedDocument,
+  page: Page,
+  cell: Cell,
+): boolean {
+  const above = getBoxesInRange(
+    page,
+    cell.top - MAX_LINE_PITCH * cell.fontSize,
+    cell.top - cell.fontSize / 2,
+  );
+  return above.some(
+    (other) =>
+      getOverlap(other, cell) > 0 &&
+      other.labels.some(({ subject }) => isAccreditation(document, subject)) &&
+      !other.labels.some(({ field }) => field === "expiryDate"),
+  );
 }

@@ -34,7 +34,8 @@ function endsValue(next: Label, label: Label): boolean {
       return (
         next.hasNumberWord &&
         next.subject !== undefined &&
-        next.subject !== "reference"
+        next.subject !== "reference" &&
+        next.subject !== "ordinance"
       );
   }
   return (

@@ -42,10 +42,13 @@ export function readHeading(
     first &&
     (matchedWordCount === nouns.length || (isNumbered && first.wordIndex === 0))
   ) {
-    return {
-      section: first.meaning,
-      isExplicit: isNumbered || nouns.length < words.length,
-    };
+    const isExplicit = isNumbered || nouns.length < words.length;
+    // On its own, a document's name is a title or a label.
+    const isDocumentName =
+      first.meaning === "cr" || first.meaning === "invoice";
+    return isDocumentName && !isExplicit
+      ? undefined
+      : { section: first.meaning, isExplicit };
   }
   return isNumbered ? { section: "main", isExplicit: true } : undefined;
 }

@@ -32,7 +32,7 @@ const DATE = new RegExp(
   "g",
 );
 /** A cheap test that spares most text the full expression. */
-const MAY_HOLD_DATE = /\d\d|dois mil/;
+const MAY_HOLD_DATE = /\d[\do]|dois mil/;
 const INSIDE_NUMBER = /\d[/.]$/;
 
 /** The dates in folded text, from left to right. */

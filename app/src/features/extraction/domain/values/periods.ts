@@ -34,6 +34,8 @@ const NO_EXPIRY = new RegExp(
 );
 const ENDS_WITH_PREPOSITION =
   /(?:\b(?:em|aos|on|no dia|na data de|data:)|^\W*(?:em )?[a-z '.]+(?:[/-] ?[a-z]{2})?,) ?$/;
+/** A period whose start omits the year: "de 20 de fevereiro a", "20/02 a". */
+const PARTIAL_START = /\b\d{1,2}º?(?: de [a-z]+|\/\d{2})? a $/;
 const DURATION_BEFORE_DATE =
   /^\W*\d+ (?:\([a-z ]+\) )?(?:dias|meses|anos?|days|months|years?) ?[(-] ?$/;
 
@@ -60,6 +62,7 @@ export function readValidity(text: string, order: DateOrder): Period | null {
   }
   const isEnd =
     FILLERS_ONLY.test(prefix) ||
+    PARTIAL_START.test(prefix) ||
     ENDS_WITH_END_MARKER.test(prefix) ||
     DURATION_BEFORE_DATE.test(prefix);
   return isEnd ? { end: first.date } : null;

@@ -20,6 +20,8 @@ export type Subject =
   | "identity"
   | "accreditation"
   | "thirdParty"
+  | "ordinance"
+  | "address"
   | "reference";
 
 interface DocumentProfile {
@@ -119,13 +121,16 @@ export const SUBJECT_NOUNS: Record<Subject, string[]> = {
     rg, identidade, cnh, passaporte, passport, doc identificacao, documento de identificacao,
     documento de identidade, carteira de identidade, cedula de identidade, doc identidade`),
   accreditation: parseList(`
-    credenciamento, credencial, credenciado, credenciada, portaria de credenciamento, crp, crea,
+    credenciamento, credencial, credenciado, credenciada, portaria de credenciamento,
     alvara, certificado de regularidade, ctf, apolice, seguro, accreditation, insurance`),
   thirdParty: parseList(`
     instrutor, instrutora, avaliador, avaliadora, psicologo, psicologa, armeiro, fornecedor, vendedor,
-    loja, clube, entidade, empresa, transportadora, supplier, dealer, seller, instructor, club`),
+    loja, clube, entidade, empresa, transportadora, supplier, dealer, seller, instructor, club,
+    crp, crea`),
+  ordinance: ["portaria"],
+  address: parseList("endereco, logradouro, address"),
   reference: parseList(`
-    processo, processo sei, protocolo, sei, lei, decreto, portaria, instrucao normativa, resolucao,
+    processo, processo sei, protocolo, sei, lei, decreto, instrucao normativa, resolucao,
     requerimento, pedido, oficio, boletim, adt, gru, ordem de servico, matricula, application`),
 };
 

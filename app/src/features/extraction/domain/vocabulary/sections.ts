@@ -7,13 +7,14 @@ export type Section =
   | "thirdParty"
   | "examiner"
   | "ammunition"
-  | "otherDocument";
+  | "cr"
+  | "invoice";
 
 export const SECTION_HEADINGS: Record<Section, string[]> = {
   main: parseList(`
     arma, armas, arma de fogo, armas de fogo, armamento, produto, produtos, produtos controlados,
     armas e municoes, arma e municao, conclusao, resultado, parecer, finalidade, observacoes, documento,
-    firearm, firearms`),
+    firearm, firearms, certificado de registro de arma, certificado de registro de arma de fogo`),
   holder: parseList(`
     proprietario, titular, portador, adquirente, comprador, requerente, avaliado, interessado, atirador,
     associado, pessoais, holder, owner, applicant`),
@@ -27,9 +28,8 @@ export const SECTION_HEADINGS: Record<Section, string[]> = {
   ammunition: parseList(
     "municao, municoes, insumos, acessorios, ammunition, accessories",
   ),
-  otherDocument: parseList(
-    "nota fiscal, aquisicao, certificado de registro, cr, registro anterior",
-  ),
+  cr: parseList("certificado de registro, cr"),
+  invoice: parseList("nota fiscal"),
 };
 
 /** May surround the noun of a heading: "Dados do avaliador responsável". */
