@@ -2,7 +2,12 @@ import type { RecordSet } from "@/database/records";
 import type { Cryptography } from "@/platform/cryptography";
 import type { KeyValueStore } from "@/platform/keyValueStore";
 
-import { RECORD_TYPES, type QueuedChange } from "../domain/change";
+import {
+  getRecordKey,
+  RECORD_TYPES,
+  type QueuedChange,
+  type RecordReference,
+} from "../domain/change";
 
 const CHANGE_KEY_PREFIX = "sync/change/";
 const CURSOR_KEY = "sync/cursor";
@@ -17,6 +22,8 @@ export interface ChangeQueue {
   /** Marks `records` to win over the account's tombstones, and restarts the pull. */
   enqueueRestored(records: RecordSet): Promise<void>;
   list(): Promise<QueuedChange[]>;
+  /** The entries of those `references` that are queued. */
+  find(references: RecordReference[]): Promise<QueuedChange[]>;
   count(): Promise<number>;
   remove(changes: QueuedChange[]): Promise<void>;
   getCursor(): Promise<string | null>;
@@ -29,8 +36,8 @@ interface Dependencies {
   cryptography: Pick<Cryptography, "randomUUID">;
 }
 
-const getKey = ({ type, id }: Pick<QueuedChange, "type" | "id">) =>
-  `${CHANGE_KEY_PREFIX}${type}/${id}`;
+const getKey = (reference: RecordReference) =>
+  CHANGE_KEY_PREFIX + getRecordKey(reference);
 
 export function createChangeQueue({
   keyValueStore,
@@ -92,6 +99,7 @@ export function createChangeQueue({
       );
     },
     list: async () => readChanges(await listKeys()),
+    find: (references) => readChanges(references.map(getKey)),
     count: async () => (await listKeys()).length,
     async remove(changes) {
       if (changes.length === 0) return;

@@ -1,0 +1,48 @@
+import { Mutex } from "async-mutex";
+
+import type { SecureStore } from "@/platform/secureStore";
+
+export interface User {
+  id: string;
+  email: string;
+}
+
+export interface Session {
+  user: User;
+  accessToken: string;
+  refreshToken: string;
+}
+
+/** Nothing is cached, because the background task rotates the same tokens. */
+export interface SessionStorage {
+  get(): Promise<Session | null>;
+  set(session: Session | null): Promise<void>;
+  /** Stores `next` only if `previous` is still the stored session, and reports whether it did. */
+  replace(previous: Session, next: Session | null): Promise<boolean>;
+}
+
+export function createSessionStorage(secureStore: SecureStore): SessionStorage {
+  const mutex = new Mutex();
+
+  async function read(): Promise<Session | null> {
+    const json = await secureStore.get("session");
+    return json ? (JSON.parse(json) as Session) : null;
+  }
+
+  const write = (session: Session | null) =>
+    session
+      ? secureStore.set("session", JSON.stringify(session))
+      : secureStore.remove("session");
+
+  return {
+    get: () => mutex.runExclusive(read),
+    set: (session) => mutex.runExclusive(() => write(session)),
+    replace: (previous, next) =>
+      mutex.runExclusive(async () => {
+        const isCurrent =
+          (await read())?.refreshToken === previous.refreshToken;
+        if (isCurrent) await write(next);
+        return isCurrent;
+      }),
+  };
+}

@@ -1,0 +1,161 @@
+import type { ApiClient } from "@/api/apiClient";
+import { hasCode, hasStatus, HTTP_STATUS } from "@/api/apiError";
+import type { Schemas } from "@/api/types";
+import type { RecordRepository } from "@/database/recordRepository";
+import type { RecordWriter } from "@/database/recordWriter";
+import type { SessionGuard } from "@/features/account/services/accountService";
+
+import { getRecordKey, type RecordReference } from "../domain/change";
+import { filterRecords } from "../domain/recordSets";
+
+import type { ChangeQueue } from "./changeQueue";
+import { mergePage } from "./pageMerger";
+import { createSyncRequest } from "./wireFormat";
+
+const MAX_BATCH_SIZE = 500;
+const SYNC_TIMEOUT_MS = 60_000;
+
+interface SyncResult {
+  lastSyncAt: string;
+  /** Changes that the server found invalid. They stay queued. */
+  rejectedCount: number;
+}
+
+export interface SyncEngine {
+  /** Pushes the queue and pulls until the server has no more. Not reentrant. */
+  exchangeChanges(assertSession: SessionGuard): Promise<SyncResult>;
+  /** Drops the entries that a crash or a restore left without a record. */
+  pruneQueue(): Promise<void>;
+}
+
+interface Dependencies {
+  api: ApiClient;
+  changeQueue: ChangeQueue;
+  recordWriter: RecordWriter;
+  repository: RecordRepository;
+}
+
+export function createSyncEngine({
+  api,
+  changeQueue,
+  recordWriter,
+  repository,
+}: Dependencies): SyncEngine {
+  async function pruneQueue(): Promise<void> {
+    const changes = await changeQueue.list();
+    await changeQueue.remove(
+      changes.filter(({ type, id }) => !repository[type].find(id)),
+    );
+  }
+
+  /** Keeps the existing entries, whose changeId the server may have seen. */
+  async function enqueueAllRecords(): Promise<void> {
+    const queuedKeys = new Set((await changeQueue.list()).map(getRecordKey));
+    const records = {
+      firearms: repository.firearms.listWithTombstones(),
+      documents: repository.documents.listWithTombstones(),
+      attachments: repository.attachments.listWithTombstones(),
+    };
+    await changeQueue.enqueue(
+      filterRecords(
+        records,
+        (_record, reference) => !queuedKeys.has(getRecordKey(reference)),
+      ),
+    );
+  }
+
+  async function preparePass(assertSession: SessionGuard) {
+    assertSession();
+    await pruneQueue();
+    const cursor = await changeQueue.getCursor();
+    if (cursor === null) await enqueueAllRecords();
+    return { cursor, references: await changeQueue.list() };
+  }
+
+  /** Resolves to null, and merges nothing, if a restore removed `cursor` in the meantime. */
+  async function exchangePage(
+    references: RecordReference[],
+    cursor: string | null,
+    assertSession: SessionGuard,
+  ): Promise<Schemas["SyncResponse"] | null> {
+    const { sentChanges, request } = await recordWriter.runExclusive(
+      async () => {
+        const changes = await changeQueue.find(references);
+        assertSession();
+        return {
+          sentChanges: changes,
+          request: createSyncRequest(repository, changes, cursor),
+        };
+      },
+    );
+    const { data: response } = await api.request<Schemas["SyncResponse"]>({
+      method: "POST",
+      url: "/sync",
+      data: request,
+      timeout: SYNC_TIMEOUT_MS,
+    });
+    return recordWriter.runExclusive(async (committer) => {
+      assertSession();
+      if ((await changeQueue.getCursor()) !== cursor) return null;
+      await mergePage(
+        { repository, changeQueue, committer },
+        { sentChanges, response },
+      );
+      return response;
+    });
+  }
+
+  /** Resolves to null when the pass has to start again. */
+  async function runPass(
+    batchSize: number,
+    assertSession: SessionGuard,
+  ): Promise<SyncResult | null> {
+    const pass = await recordWriter.runExclusive(() =>
+      preparePass(assertSession),
+    );
+    let { cursor } = pass;
+    let rejectedCount = 0;
+    for (;;) {
+      const batch = pass.references.splice(0, batchSize);
+      const response = await exchangePage(batch, cursor, assertSession);
+      if (!response) return null;
+      cursor = response.cursor;
+      rejectedCount += response.rejected.length;
+      if (!response.hasMore && pass.references.length === 0) {
+        return { lastSyncAt: response.lastSyncAt, rejectedCount };
+      }
+    }
+  }
+
+  async function exchangeChanges(
+    assertSession: SessionGuard,
+  ): Promise<SyncResult> {
+    let batchSize = MAX_BATCH_SIZE;
+    let hasResetCursor = false;
+    for (;;) {
+      try {
+        const result = await runPass(batchSize, assertSession);
+        if (result) return result;
+      } catch (error) {
+        if (hasCode(error, "cursor_expired") && !hasResetCursor) {
+          // The server's database was restored, so it may lack any record.
+          hasResetCursor = true;
+          await recordWriter.runExclusive(() => changeQueue.removeCursor());
+        } else if (
+          hasStatus(error, HTTP_STATUS.contentTooLarge) &&
+          batchSize > 1
+        ) {
+          // A proxy's body limit can be lower than the server's.
+          batchSize = Math.ceil(batchSize / 4);
+        } else {
+          throw error;
+        }
+      }
+    }
+  }
+
+  return {
+    exchangeChanges,
+    pruneQueue: () => recordWriter.runExclusive(pruneQueue),
+  };
+}
