@@ -1,0 +1,1 @@
+"""Partner clubs, leagues and federations: their rosters and their members' feed."""
