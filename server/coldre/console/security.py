@@ -1,0 +1,26 @@
+from flask import Response, request
+from flask_wtf import CSRFProtect
+
+csrf = CSRFProtect()
+
+SECURITY_HEADERS = {
+    "Content-Security-Policy": (
+        "default-src 'none'; script-src 'self'; style-src 'self'; img-src 'self'; "
+        "form-action 'self'; base-uri 'none'; frame-ancestors 'none'"
+    ),
+    "Cross-Origin-Opener-Policy": "same-origin",
+    "Referrer-Policy": "same-origin",
+    "X-Content-Type-Options": "nosniff",
+}
+
+
+def check_csrf_token() -> None:
+    csrf.protect()
+
+
+def add_security_headers(response: Response) -> Response:
+    response.headers.update(SECURITY_HEADERS)
+    if request.endpoint != "console.static":
+        # A club's computer is often shared: Back must show no member data after sign-out.
+        response.headers["Cache-Control"] = "no-store"
+    return response

@@ -1,0 +1,1 @@
+"""Roster import: file, table, member records, planned changes."""
