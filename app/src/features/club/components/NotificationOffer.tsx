@@ -1,0 +1,26 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useServices } from "@/app/ServicesContext";
+import { Banner } from "@/common/components/Banner";
+
+/** Reminders ask for the permission only once a document expires, which a member may never have. */
+export function NotificationOffer(): ReactNode {
+  const { t } = useTranslation();
+  const { lock, platform, reminders } = useServices();
+
+  async function requestPermission(): Promise<void> {
+    await lock.runExternalActivity(() =>
+      platform.notifications.requestPermission(t("reminders.channelName")),
+    );
+    await reminders.reconcile();
+  }
+
+  return (
+    <Banner
+      icon="bell-ring-outline"
+      message={t("club.push.offer")}
+      action={{ label: t("club.push.enable"), onPress: requestPermission }}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import type { StaticScreenProps } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Divider } from "react-native-paper";
+
+import { Screen } from "@/common/components/Screen";
+import { ScrollContent } from "@/common/components/ScrollContent";
+import { Text } from "@/common/components/Text";
+import { useToday } from "@/common/hooks/useToday";
+import { formatInstant } from "@/common/i18n/formatters";
+
+import { EntityHeading } from "../components/EntityHeading";
+import { FeedPlaceholder } from "../components/FeedPlaceholder";
+import { ItemBadges } from "../components/ItemBadges";
+import { UnavailableState } from "../components/UnavailableState";
+import { findEntity } from "../domain/feed";
+import { useFreshFeed, type LoadedFeed } from "../hooks/useFreshFeed";
+import { useMarkRead } from "../hooks/useMarkRead";
+import { useClubStyles } from "../styles/useClubStyles";
+
+interface ArticleProps {
+  state: LoadedFeed;
+  itemId: string;
+}
+
+function Article({ state, itemId }: ArticleProps): ReactNode {
+  const styles = useClubStyles();
+  const { t } = useTranslation();
+  const today = useToday();
+  const item = state.feed.feedItems.find(({ id }) => id === itemId);
+  if (!item) {
+    return (
+      <UnavailableState
+        state={state}
+        icon="newspaper-remove"
+        title={t("club.news.goneTitle")}
+        message={t("club.news.goneMessage")}
+      />
+    );
+  }
+  const time = formatInstant(t, item.publishedAt, today);
+  return (
+    <ScrollContent contentContainerStyle={styles.article}>
+      <ItemBadges item={item} />
+      <Text variant="title" role="heading">
+        {item.title}
+      </Text>
+      <EntityHeading
+        name={findEntity(state.feed, item.entityId)?.name ?? ""}
+        description={t("club.news.published", { time })}
+      />
+      <Divider />
+      <Text selectable>{item.body}</Text>
+    </ScrollContent>
+  );
+}
+
+export function NewsScreen({
+  route,
+}: StaticScreenProps<{ itemId: string }>): ReactNode {
+  const { itemId } = route.params;
+  const state = useFreshFeed();
+  useMarkRead("news", itemId);
+  return (
+    <Screen>
+      {state.status === "loaded" ? (
+        <Article state={state} itemId={itemId} />
+      ) : (
+        <FeedPlaceholder status={state.status} />
+      )}
+    </Screen>
+  );
+}
