@@ -47,7 +47,7 @@ function findUnusedName(directory: Directory, fileName: string): string {
   const { name, ext } = Paths.parse(fileName);
   let candidate = fileName;
   for (let index = 2; usedNames.has(candidate); index += 1) {
-    candidate = `${name} (${index})${ext}`;
+    candidate = `${name}-${index}${ext}`;
   }
   return candidate;
 }
