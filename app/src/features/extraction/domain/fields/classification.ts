@@ -1,14 +1,19 @@
 import type { Page } from "../text/page";
 import { createPhraseIndex, findPhrases } from "../text/phrases";
+import { readIdentifier } from "../values/identifiers";
+import { findKnownMake, findProducts, isFirearm } from "../values/products";
 import {
   DOCUMENT_PROFILES,
+  type DocumentProfile,
   type DocumentType,
   FIELD_TERMS,
+  UNKNOWN_PROFILE,
 } from "../vocabulary/documents";
 
+import type { ParsedPage } from "./parsedDocument";
 import { findTitle, type TitleMatch } from "./titles";
 
-export interface Classification {
+interface Classification {
   /** Undefined where no title was legible. */
   type?: DocumentType;
   title?: TitleMatch;
@@ -16,6 +21,14 @@ export interface Classification {
   pages: Page[];
 }
 
+/** The CRAF is last because the others quote its number. */
+const TYPES_BY_NUMBER_LABEL = [
+  "transit",
+  "carry",
+  "authorization",
+  "report",
+  "craf",
+] as const;
 const FIELD_TERM_INDEX = createPhraseIndex([[true, FIELD_TERMS]]);
 
 /** Classifies by the first title. Returns null for a document that is not firearm paperwork. */
@@ -38,9 +51,30 @@ export function classifyDocument(pages: Page[]): Classification | null {
   };
 }
 
+/** Without a legible title, the label of the document's number can show its type. */
+export function inferUntitledProfile(pages: ParsedPage[]): DocumentProfile {
+  const subjects = pages
+    .flatMap(({ pairs }) => pairs)
+    .filter(
+      ({ label, text }) =>
+        label.field === "number" &&
+        (label.hasColon || label.start === 0) &&
+        readIdentifier(text),
+    )
+    .map(({ label }) => label.subject);
+  const type = TYPES_BY_NUMBER_LABEL.find((candidate) =>
+    subjects.includes(candidate),
+  );
+  return type ? DOCUMENT_PROFILES[type] : UNKNOWN_PROFILE;
+}
+
 function mentionsFirearms(page: Page): boolean {
   return page.some(
-    ({ words }) => findPhrases(words, FIELD_TERM_INDEX).length > 0,
+    ({ words, labels, text }) =>
+      findPhrases(words, FIELD_TERM_INDEX).length > 0 ||
+      labels.some(({ field }) => field === "calibre") ||
+      (findProducts(words).some(({ meaning }) => isFirearm(meaning)) &&
+        findKnownMake(text) !== undefined),
   );
 }
 

@@ -23,8 +23,11 @@ describe("expiry date", () => {
     "Validade:      20/03/2026      a      19/03/2029",
     "Início: 20/03/2026      Término: 19/03/2029",
     "Vigência: de 20/03/2026 às 08:00 até 19/03/2029 às 18:00",
+    "Período de validade\nDe 20/03/2026\nAté 19/03/2029",
+    "Valid from: 2026-03-20     To: 2029-03-19",
     "Válido de 20 de fevereiro a 19 de março de 2029",
     "6. VALIDADE\n19/03/2029",
+    "CPF              VENCIMENTO\n111           19 de março de 2029",
     "Data de\nValidade\n19/03/2029",
   ])("is read from %j", (text) => {
     expect(extractFromLayout(`${CRAF}\n${text}`)?.expiryDate).toBe(
@@ -63,11 +66,33 @@ Validade: 19/03/2026`);
   test.each([
     "AVALIADOR\nNome: Ana Exemplo\nValidade: 19/03/2029",
     "Instrutor: Ana Exemplo      Validade: 19/03/2029",
+    "Ana Exemplo\nInstrutora de Armamento e Tiro\nValidade: 19/03/2029",
     "Credenciamento nº 47/2024\nValidade: 19/03/2029",
     "Portaria: 47/2024      Validade: 19/03/2029",
     "Ana Exemplo, instrutora credenciada pela Portaria nº 47/2024, válida até 19/03/2029.",
   ])("is not the examiner's accreditation in %j", (text) => {
     expect(extractFromLayout(`${REPORT}\n${text}`)?.expiryDate).toBeNull();
+  });
+
+  test("is the end of a permit's only period", () => {
+    const fields = extractFromLayout(
+      `${TRANSIT}\nAutorizo o transporte de 01/03/2026 a 19/03/2026.`,
+    );
+    expect(fields?.expiryDate).toBe("2026-03-19");
+  });
+
+  test("is not the end of a declaration's reporting period", () => {
+    const fields = extractFromLayout(
+      "# DECLARAÇÃO DE HABITUALIDADE\nDe: 01/03/2025      Até: 01/03/2026",
+    );
+    expect(fields?.expiryDate).toBeNull();
+  });
+
+  test("is not an invoice's due date", () => {
+    const fields = extractFromLayout(
+      "# DANFE\nPISTOLA TAURUS G3\nVencimento: 15/08/2026",
+    );
+    expect(fields).toMatchObject({ kind: "other", expiryDate: null });
   });
 
   test("follows the order that an English document's other dates show", () => {

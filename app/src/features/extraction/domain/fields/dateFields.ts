@@ -1,15 +1,21 @@
 import { type CalendarDate, countDays } from "@/common/dates/calendarDate";
 
-import { getBoxesInRange } from "../layout/neighbors";
 import type { Pair } from "../pairing/pair";
+import { isDateField } from "../text/labels";
 import type { Cell, Page } from "../text/page";
 import { createPhraseIndex, findPhrases } from "../text/phrases";
-import { type DateOrder, findDates, inferDateOrder } from "../values/dates";
-import { readEventDate, readValidity } from "../values/periods";
+import { type DateOrder, inferDateOrder } from "../values/dates";
+import {
+  findPeriod,
+  type Period,
+  readEventDate,
+  readValidity,
+} from "../values/periods";
 import { ENGLISH_TERMS } from "../vocabulary/documents";
 import { ISSUE_RANKS } from "../vocabulary/labels";
 
 import { type Candidate, chooseValue } from "./candidates";
+import { findDateline } from "./dateline";
 import { getDateOwnership } from "./ownership";
 import type { ParsedDocument } from "./parsedDocument";
 
@@ -18,38 +24,38 @@ interface Dates {
   expiryDate: CalendarDate | null;
 }
 
-interface DateCandidates {
-  issue: Candidate[];
-  expiry: Candidate[];
+interface DateCandidate extends Candidate {
+  field: keyof Dates;
 }
 
 /** No document lasts over ten years, so an earlier date is that of an identity card. */
 const MAX_VALIDITY_DAYS = 11 * 365;
-const DOUBTFUL_PENALTY = 1.5;
-/** An empty label outranks the next source, but not a filled label of its own rank. */
-const EMPTY_LABEL_PENALTY = 0.25;
+const DOUBTFUL_PENALTY = 2.5;
+const UNLABELLED_PERIOD_PENALTY = 2;
+/** A label without a usable date outranks the next source, but not a date of its own rank. */
+const UNUSABLE_VALUE_PENALTY = 0.25;
 const ENGLISH_INDEX = createPhraseIndex([[true, ENGLISH_TERMS]]);
-const PLACE =
-  /(?:^|\n|\. )(?:Local e data:? )?[A-ZÀ-Ú][A-Za-zÀ-ú'. -]{2,40}(?:(?: ?[/|,–-] ?| \()[A-Z]{2}\)?[,.]?|,| [–-])(?: em| aos?| on)?\s?$/i;
-const AFTER_DATELINE = /^(?:\.? ?$|\.\s|\n)/;
 
 export function extractDates(document: ParsedDocument): Dates {
   const order = getDateOrder(document);
-  const candidates: DateCandidates = { issue: [], expiry: [] };
-  for (const { page, pairs } of document.pages) {
-    for (const pair of pairs) addPair(candidates, document, page, pair, order);
-    for (const cell of page) addDateline(candidates, page, cell, order);
-  }
-  const issueDate = chooseValue(candidates.issue);
-  const expiryDate = chooseValue(candidates.expiry);
+  const candidates = document.pages.flatMap(({ page, pairs }) => [
+    ...pairs.flatMap((pair) => readPair(document, page, pair, order)),
+    ...page.flatMap((cell) => readUnlabelledDates(document, page, cell, order)),
+  ]);
+  const issueDate = chooseValue(
+    candidates.filter(({ field }) => field === "issueDate"),
+  );
+  const expiryDate = chooseValue(
+    candidates.filter(({ field }) => field === "expiryDate"),
+  );
+  if (!issueDate || !expiryDate) return { issueDate, expiryDate };
+  const dayCount = countDays(issueDate, expiryDate);
   // One of the two was misread, and nothing shows which.
-  if (issueDate && expiryDate && expiryDate < issueDate)
-    return { issueDate: null, expiryDate: null };
-  const isTooOld =
-    issueDate &&
-    expiryDate &&
-    countDays(issueDate, expiryDate) > MAX_VALIDITY_DAYS;
-  return { issueDate: isTooOld ? null : issueDate, expiryDate };
+  if (dayCount < 0) return { issueDate: null, expiryDate: null };
+  return {
+    issueDate: dayCount > MAX_VALIDITY_DAYS ? null : issueDate,
+    expiryDate,
+  };
 }
 
 /** Day first, unless every date label is in English. */
@@ -65,105 +71,74 @@ function getDateOrder({ pages }: ParsedDocument): DateOrder {
     : inferDateOrder(text);
 }
 
-function addPair(
-  candidates: DateCandidates,
+function readPair(
   document: ParsedDocument,
   page: Page,
   pair: Pair,
   order: DateOrder,
-): void {
+): DateCandidate[] {
   const { field, rank, hasColon, isStandalone } = pair.label;
-  if (field !== "issueDate" && field !== "expiryDate" && field !== "validFrom")
-    return;
+  if (!isDateField(field) || pair.text === "") return [];
   const isSignature = field === "issueDate" && rank === ISSUE_RANKS.signature;
   const ownership = isSignature
     ? "own"
     : getDateOwnership(document, page, pair);
-  // Reports and declarations often have no expiry, so a doubtful one is probably someone else's.
-  const mayLackExpiry = document.kind === "report" || document.kind === "other";
-  if (
-    ownership === "foreign" ||
-    (ownership === "doubtful" &&
-      field === "expiryDate" &&
-      mayLackExpiry &&
-      pair.cell.section !== "holder")
-  )
-    return;
+  if (ownership === "foreign") return [];
   const penalty = ownership === "doubtful" ? DOUBTFUL_PENALTY : 0;
 
-  const period =
-    field === "issueDate"
-      ? readEventDate(pair.text, order)
-      : readValidity(pair.text, order);
   if (field === "issueDate") {
-    if (period)
-      candidates.issue.push({
-        value: period.start ?? null,
-        rank: rank + 2 * penalty,
-      });
-    return;
+    const event = readEventDate(pair.text, order);
+    return event ? [{ field, value: event.date, rank: rank + penalty }] : [];
   }
-  const start =
-    field === "validFrom" ? (period?.start ?? period?.end) : period?.start;
-  const end =
-    field === "validFrom" && period?.start === undefined
-      ? undefined
-      : period?.end;
-  if (start !== undefined)
-    candidates.issue.push({
-      value: start,
-      rank: ISSUE_RANKS.validFrom + penalty,
-    });
-  if (end !== undefined) {
-    candidates.expiry.push({ value: end, rank: rank + penalty });
-  } else if (
-    field === "expiryDate" &&
-    !period &&
-    pair.text !== "" &&
-    (hasColon || isStandalone)
-  ) {
-    candidates.expiry.push({
-      value: null,
-      rank: rank + penalty + EMPTY_LABEL_PENALTY,
-    });
+  const period = readValidity(pair.text, order);
+  if (field === "validFrom") {
+    return toCandidates(
+      period?.start === undefined ? { start: period?.end } : period,
+      penalty,
+    );
   }
+  const isWeakEvidence = rank + penalty > 0 && pair.cell.section !== "holder";
+  if (
+    document.expiry === "never" ||
+    (document.expiry === "sometimes" && isWeakEvidence)
+  )
+    return [];
+  if (period) return toCandidates(period, rank + penalty);
+  return hasColon || isStandalone
+    ? [{ field, value: null, rank: rank + penalty + UNUSABLE_VALUE_PENALTY }]
+    : [];
 }
 
-/** The "place, date" line above a signature. */
-function addDateline(
-  candidates: DateCandidates,
+function readUnlabelledDates(
+  document: ParsedDocument,
   page: Page,
   cell: Cell,
   order: DateOrder,
-): void {
-  if (!/[,/–-].*\d\d|dois mil|\d de /.test(cell.text)) return;
-  const match = findDates(cell.folded, order).at(-1);
-  if (!match || !AFTER_DATELINE.test(cell.text.slice(match.end))) return;
-
-  const prefixStart = Math.max(match.start - 60, 0);
-  const place = PLACE.exec(cell.text.slice(prefixStart, match.start));
-  if (place && (place.index > 0 || prefixStart === 0)) {
-    const placeStart = prefixStart + place.index;
-    const hasLabel = cell.labels.some(
-      ({ start, field }) =>
-        start >= placeStart && field !== "issueDate" && field !== "number",
-    );
-    const citesDocument = cell.labels.some(
-      ({ start, subject }) => start >= placeStart && subject,
-    );
-    if (!hasLabel && !citesDocument && !isBirthplace(page, cell))
-      candidates.issue.push({ value: match.date, rank: ISSUE_RANKS.dateline });
-  }
+): DateCandidate[] {
+  const dateline = findDateline(page, cell, order);
+  if (dateline)
+    return [
+      { field: "issueDate", value: dateline.date, rank: ISSUE_RANKS.dateline },
+    ];
+  // A permit has one period, however it is worded; other documents also have reporting periods.
+  const isPermit = document.ownSubjects.includes("permit");
+  const isLabelled = cell.labels.some(({ field }) => field === "expiryDate");
+  const period =
+    isPermit && !isLabelled && cell.section === "main"
+      ? findPeriod(cell.folded, order)
+      : null;
+  return period ? toCandidates(period, UNLABELLED_PERIOD_PENALTY) : [];
 }
 
-function isBirthplace(page: Page, cell: Cell): boolean {
-  const nearby = getBoxesInRange(
-    page,
-    cell.top - 2.5 * cell.fontSize,
-    cell.top + cell.fontSize / 2,
-  );
-  return nearby.some(
-    ({ folded, left }) =>
-      left < cell.right && /(?:nascimento|birth):?$/.test(folded),
-  );
+function toCandidates({ start, end }: Period, rank: number): DateCandidate[] {
+  const candidates: DateCandidate[] = [];
+  if (start !== undefined)
+    candidates.push({
+      field: "issueDate",
+      value: start,
+      rank: ISSUE_RANKS.validFrom + rank,
+    });
+  if (end !== undefined)
+    candidates.push({ field: "expiryDate", value: end, rank });
+  return candidates;
 }

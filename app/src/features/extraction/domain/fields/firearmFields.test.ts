@@ -65,6 +65,13 @@ série KTR551919, com 50 munições marca CBC, calibre .380 Auto.`,
     "Descrição do produto                         Qtd\nPISTOLA FORJAS TAURUS PT 58 HC .380 ACP SÉRIE KTR551919   1",
   ],
   [
+    "an invoice's item",
+    `
+CÓDIGO   DESCRIÇÃO DO PRODUTO                            QTD
+7731     PISTOLA FORJAS TAURUS PT 58 HC CAL. .380 ACP    1
+         SERIE: KTR551919`,
+  ],
+  [
     "a table with ammunition first",
     `
 Item  Produto   Marca          Modelo    Calibre   Nº Série   Qtd
@@ -115,6 +122,8 @@ test.each([
   ["Nº de série: ABC 123456", { serial: "ABC 123456" }],
   ["Modelo: Não informado\nMarca: ---", { model: null, make: null }],
   ["Modelo:      Nº da Arma: KTR551919", { model: null }],
+  ["Modelo: MD1 N", { model: "MD1 N" }],
+  ["Veículo: marca Fiat, modelo Uno", { make: null, model: null }],
   ["Espécie: Garrucha", { firearmType: null }],
   [
     "Cadastro SINARM nº 2025/915592290-39",

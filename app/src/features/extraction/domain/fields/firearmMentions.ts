@@ -47,7 +47,7 @@ function isSupplyRecord({ cells }: TableRecord): boolean {
   const [product] = cells.flatMap(({ words }) => findProducts(words));
   return product
     ? !isFirearm(product.meaning)
-    : cells[0]?.section === "ammunition";
+    : cells[0]?.section === "otherProduct";
 }
 
 function readRecord({ texts, cells }: TableRecord): Mention[] {
@@ -90,7 +90,7 @@ function readPairs(page: Page, pairs: Pair[]): Mention[] {
       label.field === "serial" || (product !== null && isFirearm(product));
     const isSupply =
       supplyCell !== undefined ||
-      (section === "ammunition" && !hasFirearmInSection);
+      (section === "otherProduct" && !hasFirearmInSection);
     if (!isIdentifier && (isSupply || followsSupply(page, pair))) continue;
     if (
       label.field === "registrationNo" &&
@@ -199,14 +199,15 @@ function readDescriptions(cell: Cell): Mention[] {
         (label.field !== "number" || label.hasNumberWord),
     );
     const label = cell.labels[labelIndex];
-    const values = readDescription(
-      label ? clause.slice(0, label.start - start) : clause,
-    );
+    const values = readDescription(clause);
     const hasLabelledValue =
       label &&
       isFirearmField(label.field) &&
       getInlineText(cell, labelIndex) !== "";
-    return hasLabelledValue || values.make || values.calibre
+    // A cell that holds only the species has lost its label, or is the firearm's heading.
+    const isWholeCell =
+      cell.words.length === products.length && !/[(\[☐]/.test(cell.text);
+    return isWholeCell || hasLabelledValue || values.make || values.calibre
       ? [{ values, rank: UNLABELLED_RANK }]
       : [];
   });

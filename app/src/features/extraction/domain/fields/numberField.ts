@@ -1,6 +1,7 @@
 import type { Pair } from "../pairing/pair";
 import { isListMarker } from "../text/labels";
 import type { Page } from "../text/page";
+import { NUMBER_KEY } from "../text/words";
 import { readIdentifier, SINARM_NUMBER } from "../values/identifiers";
 
 import { type Candidate, chooseValue } from "./candidates";
@@ -22,11 +23,8 @@ export function extractNumber(
     pairs.flatMap((pair) => toCandidate(document, page, pair) ?? []),
   );
 
-  const { title } = document;
-  const afterTitle = title && readIdentifier(title.cell.text.slice(title.end));
-  if (afterTitle && /\d{3}/.test(afterTitle) && !/^20\d\d$/.test(afterTitle)) {
-    candidates.push({ value: afterTitle, rank: BARE_NUMBER_RANK });
-  }
+  const titleNumber = readTitleNumber(document);
+  if (titleNumber) candidates.push({ value: titleNumber, rank: TITLE_RANK });
   // The Army's CRAF has no number of its own, and goes by the firearm's SIGMA number.
   if (
     document.kind === "craf" &&
@@ -36,6 +34,36 @@ export function extractNumber(
     candidates.push({ value: registrationNo, rank: SIGMA_RANK });
   }
   return chooseValue(candidates);
+}
+
+/** The number in "Declaração de Filiação nº 94/2026" or "Guia de Tráfego 1234". */
+function readTitleNumber({
+  title,
+  ownSubjects,
+}: ParsedDocument): string | null {
+  if (!title) return null;
+  const { cell, end } = title;
+  const numberWord = cell.words.find(
+    ({ key, start }) => key === NUMBER_KEY && start >= end,
+  );
+  if (!numberWord) {
+    const identifier = readIdentifier(cell.text.slice(end));
+    return identifier &&
+      /\d{3}/.test(identifier) &&
+      !/^20\d\d$/.test(identifier)
+      ? identifier
+      : null;
+  }
+  const label = cell.labels.find(
+    (candidate) => candidate.end >= numberWord.end,
+  );
+  const isOtherSubject =
+    label?.subject &&
+    label.start >= end &&
+    !ownSubjects.includes(label.subject);
+  return isOtherSubject
+    ? null
+    : readIdentifier(cell.text.slice(numberWord.end));
 }
 
 function toCandidate(
@@ -76,17 +104,11 @@ function getRank(
   page: Page,
   { label, cell }: Pair,
 ): number | undefined {
-  const { title, ownSubjects } = document;
+  const { ownSubjects } = document;
   const subjectIndex = label.subject
     ? ownSubjects.indexOf(label.subject)
     : BARE_NUMBER_RANK;
-  if (cell === title?.cell && label.hasNumberWord && label.end > title.end) {
-    const isOtherSubject =
-      subjectIndex < 0 &&
-      label.start >= title.end &&
-      label.subject !== "registration";
-    if (!isOtherSubject) return TITLE_RANK;
-  }
+
   if (subjectIndex < 0) return undefined;
 
   const isSpecific = subjectIndex === 0;

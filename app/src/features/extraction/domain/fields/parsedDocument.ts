@@ -1,8 +1,6 @@
-import type { DocumentKind } from "@/features/documents/domain/document";
-
 import type { Pair } from "../pairing/pair";
 import type { Page } from "../text/page";
-import type { Subject } from "../vocabulary/documents";
+import type { DocumentProfile } from "../vocabulary/documents";
 
 import type { TitleMatch } from "./titles";
 
@@ -13,10 +11,7 @@ export interface ParsedPage {
 }
 
 /** What the rules of every field start from. */
-export interface ParsedDocument {
-  kind: DocumentKind | null;
+export interface ParsedDocument extends DocumentProfile {
   title?: TitleMatch;
-  /** The nouns by which the document refers to itself, the most specific first. */
-  ownSubjects: Subject[];
   pages: ParsedPage[];
 }

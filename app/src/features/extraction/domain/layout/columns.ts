@@ -51,9 +51,9 @@ function isAtEdge(x: number, column: Column, fontSize: number): boolean {
 
 /** Separates values that narrow columns printed as close together as the words of one value. */
 function splitAtColumnEdges(box: TextBox, columns: Column[]): TextBox[] {
-  const crossed = columns.filter(
-    ({ left }) => left > box.left + box.fontSize && left < box.right,
-  );
+  const crossed = columns
+    .filter((column) => getOverlap(box, column) > 0)
+    .slice(1);
   if (crossed.length === 0 || box.top !== box.bottom) return [box];
 
   const starts = [0];

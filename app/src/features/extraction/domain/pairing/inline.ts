@@ -13,7 +13,7 @@ export function getInlineText(cell: Cell, labelIndex: number): string {
   for (let index = labelIndex + 1; end === maxEnd; index++) {
     const next = cell.labels[index];
     if (!next || next.start >= maxEnd) break;
-    if (endsValue(next, label)) end = next.start;
+    if (endsValue(cell, next, label)) end = next.start;
   }
   return cutAtSentenceEnd(cell.text.slice(label.valueStart, end)).trim();
 }
@@ -25,7 +25,7 @@ export function cutAtSentenceEnd(text: string): string {
     : text;
 }
 
-function endsValue(next: Label, label: Label): boolean {
+function endsValue(cell: Cell, next: Label, label: Label): boolean {
   if (next.hasColon || next.isStandalone) return true;
   if (label.field === "issueDate" || label.field === "expiryDate") {
     // "Válida para a pistola marca X até ..." and "assinado por X, matrícula 1, em ..." read on.
@@ -38,6 +38,13 @@ function endsValue(next: Label, label: Label): boolean {
         next.subject !== "ordinance"
       );
   }
+  // The "N" of the model "MD1 N" is not the word "number".
+  if (
+    next.field === "number" &&
+    next.end === cell.text.length &&
+    next.end - next.start === 1
+  )
+    return false;
   return (
     next.field !== "number" ||
     (next.hasNumberWord && next.start > label.valueStart + 1)

@@ -1,6 +1,7 @@
 import { type Subject, SUBJECT_NOUNS } from "../vocabulary/documents";
 import { MAKES } from "../vocabulary/firearms";
 import {
+  type DateField,
   type FirearmField,
   type LabelField,
   LABELS,
@@ -73,6 +74,12 @@ export function isFirearmField(field: LabelField): field is FirearmField {
   return FIREARM_FIELDS.has(field);
 }
 
+export function isDateField(field: LabelField): field is DateField {
+  return (
+    field === "issueDate" || field === "expiryDate" || field === "validFrom"
+  );
+}
+
 /** Whether `text` is empty apart from a bullet or an item number. */
 export function isListMarker(text: string): boolean {
   return text.length < 10 && LIST_MARKER.test(text);
@@ -105,7 +112,11 @@ export function findLabels(folded: string, words: Word[]): Label[] {
       index,
     ) => {
       const { end: valueStart = end, hasColon = false } = tails[index] ?? {};
-      const isOwnPhrase = hasColon && startsPhrase(folded, start);
+      const opensDate =
+        start === 0 &&
+        /^ \d\d?[/.]\d\d?[/.]\d/.test(folded.slice(valueStart, valueStart + 8));
+      const isOwnPhrase =
+        opensDate || (hasColon && startsPhrase(folded, start));
       if (isAmbiguous && !isOwnPhrase && !isStandalone) return [];
       if (isMisspelt && !hasColon && !isStandalone && start > 0) return [];
       return [
@@ -230,11 +241,9 @@ function mergePair(first: Term, second: Term, gap: string): Term | undefined {
 /** Applies a noun to the label before it: "Validade do CR", "CR do clube". */
 function qualifyTerm(first: Term, noun: Term, gap: string): Term | undefined {
   const hasPreposition = /[a-z]/.test(gap);
-  const isDate =
-    first.field === "issueDate" ||
-    first.field === "expiryDate" ||
-    first.field === "validFrom";
-  if (!hasPreposition && (!isDate || noun.hasNumberWord)) return undefined;
+
+  if (!hasPreposition && (!isDateField(first.field) || noun.hasNumberWord))
+    return undefined;
   if (isFirearmField(first.field) && first.field !== "registrationNo") {
     // "Modelo do documento" and "Série da NF" do not describe a firearm.
     return { ...first, field: "other" };

@@ -27,11 +27,9 @@ const HEADING_INDENT = 3;
 const UNKNOWN_LABEL = /^[^:\d]{2,40}:(?: |$)/;
 
 export function analyzePage(textPage: TextPage): Page {
-  const page = joinWrappedLines(buildRows(textPage))
+  return joinWrappedLines(buildRows(textPage))
     .map(toCell)
     .sort((a, b) => a.top - b.top);
-  assignSections(page);
-  return page;
 }
 
 /** Whether `cell` starts with a label or is a heading, and so is not another label's value. */
@@ -72,10 +70,12 @@ function toCell(box: TextBox): Cell {
 }
 
 /** A heading applies to what is below it; headings side by side each apply to their own column. */
-function assignSections(page: Page): void {
+export function assignSections(page: Page, titleCell: Cell | undefined): void {
   let headings: Cell[] = [];
   for (const cell of page) {
-    if (cell.heading) {
+    if (cell === titleCell) {
+      headings = [];
+    } else if (cell.heading) {
       const row = getRow(page, cell);
       const headingsInRow = row.filter(({ heading }) => heading?.isExplicit);
       const isHeadingRow = row.every(({ heading }) => heading);

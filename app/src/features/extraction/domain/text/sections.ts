@@ -38,10 +38,10 @@ export function readHeading(
     (sum, { wordCount }) => sum + wordCount,
     0,
   );
-  if (
-    first &&
-    (matchedWordCount === nouns.length || (isNumbered && first.wordIndex === 0))
-  ) {
+  // An examiner's job title, under a signature, heads the accreditation that follows it.
+  const isJobTitle = first?.meaning === "examiner" && !/[\d:,]/.test(folded);
+  const mayRunOn = (isNumbered || isJobTitle) && first?.wordIndex === 0;
+  if (first && (mayRunOn || matchedWordCount === nouns.length)) {
     const isExplicit = isNumbered || nouns.length < words.length;
     // On its own, a document's name is a title or a label.
     const isDocumentName =

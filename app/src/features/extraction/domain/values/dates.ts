@@ -24,7 +24,7 @@ const END = "(?!\\d|[/.]\\d)";
 
 const NUMERIC = `(\\d{1,2}) ?([/.-]) ?(\\d{1,2}) ?[/.-] ?(\\d{4}|\\d{2})${END}`;
 const ISO = `(\\d{4})[/.-](\\d{2})[/.-](\\d{2})${END}`;
-const DAY_FIRST = `${DAY}(?: dias?| day)?(?: do mes)?(?: ?de | ?de| of | ?[/.-] ?| )?${MONTH}(?:/[a-z]{3})?(?:,? ?d[eo] ?(?:ano de )?| ?[/.,-] ?| )?${YEAR}${END}`;
+const DAY_FIRST = `${DAY}(?: dias?| day)?(?: do mes)?(?: ?de | ?de| of | ?[/.-] ?| )?${MONTH}(?:/[a-z]{3})?(?:,? ?d[eo] {0,2}(?:ano de )?| ?[/.,-] ?| )?${YEAR}${END}`;
 const MONTH_FIRST = `${MONTH} (\\d{1,2})(?:st|nd|rd|th)?,? ?(\\d{4})${END}`;
 
 const DATE = new RegExp(
@@ -33,6 +33,8 @@ const DATE = new RegExp(
 );
 /** A cheap test that spares most text the full expression. */
 const MAY_HOLD_DATE = /\d[\do]|dois mil/;
+const MISREAD_DATE =
+  /\b(?:[\doli] ?[\doli][/.]){2}[\doli](?: ?[\doli]){3}\b|\b[0-3] \d(?= de [a-z])|\b2 ?0 ?\d ?\d\b/g;
 const INSIDE_NUMBER = /\d[/.]$/;
 
 /** The dates in folded text, from left to right. */
@@ -62,10 +64,14 @@ export function inferDateOrder(folded: string): DateOrder {
   return isDayFirst ? "dayFirst" : "monthFirst";
 }
 
-/** OCR reads 0 as "o" and 1 as "l" or "i". The text keeps its length. */
-function repairDigits(folded: string): string {
-  return folded.replace(/\b[\doli]{2}\/[\doli]{2}\/[\doli]{4}\b/g, (date) =>
-    date.replaceAll("o", "0").replace(/[li]/g, "1"),
+/** OCR reads 0 as "o" and 1 as "l" or "i", and puts spaces between digits. The text keeps its length. */
+export function repairDigits(folded: string): string {
+  return folded.replace(MISREAD_DATE, (date) =>
+    date
+      .replace(/ /g, "")
+      .replace(/o/g, "0")
+      .replace(/[li]/g, "1")
+      .padStart(date.length),
   );
 }
 

@@ -1,3 +1,4 @@
+import { findLabels } from "../text/labels";
 import { foldText, splitWords } from "../text/words";
 import type { FirearmField } from "../vocabulary/labels";
 
@@ -8,7 +9,8 @@ import { findKnownMake, findProducts, isFirearm } from "./products";
 export type FirearmValues = Partial<Record<FirearmField, string>>;
 
 /** Reads an unlabelled description, such as "Pistola Taurus G2C 9mm". */
-export function readDescription(text: string): FirearmValues {
+export function readDescription(fullText: string): FirearmValues {
+  const text = cutAtFirstLabel(fullText);
   const folded = foldText(text);
   const [product] = findProducts(splitWords(text, folded));
   if (product && !isFirearm(product.meaning)) return {};
@@ -35,4 +37,16 @@ export function readDescription(text: string): FirearmValues {
     model: model ?? undefined,
     calibre: calibre ?? undefined,
   };
+}
+
+/** What follows a label is read through that label. */
+function cutAtFirstLabel(text: string): string {
+  const folded = foldText(text);
+  const labels = findLabels(folded, splitWords(text, folded));
+  return text.slice(
+    0,
+    labels.find(
+      ({ field, hasNumberWord }) => field !== "number" || hasNumberWord,
+    )?.start,
+  );
 }

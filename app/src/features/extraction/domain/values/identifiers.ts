@@ -4,9 +4,14 @@ import { findDates } from "./dates";
 
 const LEADING_FILLER =
   /^(?:[\s:.=_|–—-]|sob o\b|é\b|is\b|n\.?[º°o]\.?(?=[\s\d])|n[uú]mero\b)*/i;
-/** An optional prefix of capitals, then the identifier, then any groups that a space separates. */
-const IDENTIFIER =
-  /^(?:\d?[A-Z]{1,4}\d?[ \n](?=[A-Z]?\d{3}))?[A-Za-z\d]+(?:(?:[./-]\n?| ?\/ ?(?=\d)|[.-] (?=\d+(?![\w ]))| -(?=\d))[A-Za-z\d]+)*(?: \d{3,}(?![\w/.-]| [a-z]))*/;
+const PREFIX = /\d?[A-Z]{1,4}\d?[ \n](?=[A-Z]?\d{3})/.source;
+const SEPARATOR = /[./-]\n?| ?\/ ?(?=\d)|[.-] (?=\d+(?![\w ]))| -(?=\d)/.source;
+/** Digits after a space, printed as a group or split off by OCR. */
+const DETACHED_DIGITS =
+  / (?:\d+(?:[.-]\d+|\/\d{4,})+|\d{2,})(?![\w/:-]|[.,]\d| [a-z])/.source;
+const IDENTIFIER = new RegExp(
+  `^(?:${PREFIX})?[A-Za-z\\d]+(?:(?:${SEPARATOR})[A-Za-z\\d]+)*(?:${DETACHED_DIGITS})*`,
+);
 const PROSE_PREFIX = /^(?:DE|DO|DA|EM|CPF|CNPJ|RG|CEP|NR|ADT|BAR|SEI|LEI)[ \n]/;
 const PROCESS_NUMBER = /^\d{5}\.\d{6}\/\d{4}-\d{2}$/;
 const CNPJ = /^\d{2}\.\d{3}\.\d{3}\/\d{4}-\d{2}$/;

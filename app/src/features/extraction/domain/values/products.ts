@@ -19,7 +19,9 @@ const CHECKBOX = /[([] ?[xX]? ?[)\]]|[☐☒☑]/;
 const CHECKED_OPTION = /(?:[([] ?[xX] ?[)\]]|[☒☑])([^([☐☒☑]*)/g;
 
 export function isFirearm(product: Product): boolean {
-  return product !== "ammunition" && product !== "accessory";
+  return (
+    product !== "ammunition" && product !== "accessory" && product !== "vehicle"
+  );
 }
 
 export function findProducts(words: Word[]): PhraseMatch<Product>[] {

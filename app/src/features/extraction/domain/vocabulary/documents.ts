@@ -24,12 +24,14 @@ export type Subject =
   | "address"
   | "reference";
 
-interface DocumentProfile {
-  kind: DocumentKind;
+export interface DocumentProfile {
+  kind: DocumentKind | null;
   /** The nouns by which the document refers to itself, the most specific first. */
   ownSubjects: Subject[];
   /** False where any firearm on the page is not the holder's. */
   describesFirearm: boolean;
+  /** Whether the document expires. The due date of an invoice is not an expiry. */
+  expiry: "always" | "sometimes" | "never";
 }
 
 export const DOCUMENT_PROFILES: Record<DocumentType, DocumentProfile> = {
@@ -37,16 +39,19 @@ export const DOCUMENT_PROFILES: Record<DocumentType, DocumentProfile> = {
     kind: "craf",
     ownSubjects: ["craf", "registration", "certificate", "self"],
     describesFirearm: true,
+    expiry: "always",
   },
   cr: {
     kind: "cr",
     ownSubjects: ["cr", "licence", "registration", "certificate", "self"],
     describesFirearm: false,
+    expiry: "always",
   },
   transit: {
     kind: "transit",
     ownSubjects: ["transit", "permit", "authorization", "self"],
     describesFirearm: true,
+    expiry: "always",
   },
   carry: {
     kind: "carry",
@@ -59,32 +64,45 @@ export const DOCUMENT_PROFILES: Record<DocumentType, DocumentProfile> = {
       "self",
     ],
     describesFirearm: true,
+    expiry: "always",
   },
   authorization: {
     kind: "authorization",
     ownSubjects: ["authorization", "permit", "self"],
     describesFirearm: true,
+    expiry: "always",
   },
   report: {
     kind: "report",
     ownSubjects: ["report", "certificate", "self"],
     describesFirearm: true,
+    expiry: "sometimes",
   },
   holderAssessment: {
     kind: "report",
     ownSubjects: ["report", "certificate", "self"],
     describesFirearm: false,
+    expiry: "sometimes",
   },
   invoice: {
     kind: "other",
     ownSubjects: ["invoice", "self"],
     describesFirearm: true,
+    expiry: "never",
   },
   declaration: {
     kind: "other",
     ownSubjects: ["declaration", "certificate", "self"],
     describesFirearm: true,
+    expiry: "sometimes",
   },
+};
+
+export const UNKNOWN_PROFILE: DocumentProfile = {
+  kind: null,
+  ownSubjects: ["certificate", "registration", "self"],
+  describesFirearm: true,
+  expiry: "sometimes",
 };
 
 export const SUBJECT_NOUNS: Record<Subject, string[]> = {

@@ -3,7 +3,8 @@ import type { FirearmType } from "@/features/firearms/domain/firearm";
 import { parseList } from "./grammar";
 
 /** "otherFirearm" is a firearm that has none of the app's types. */
-export type Product = FirearmType | "otherFirearm" | "ammunition" | "accessory";
+export type Product =
+  FirearmType | "otherFirearm" | "ammunition" | "accessory" | "vehicle";
 
 export const PRODUCT_NOUNS: Record<Product, string[]> = {
   pistol: parseList("pistola, pistolas, pistol"),
@@ -17,6 +18,7 @@ export const PRODUCT_NOUNS: Record<Product, string[]> = {
   accessory: parseList(`
     acessorio, acessorios, carregador, carregadores, luneta, mira, coldre, maleta, estojo, estojos, cofre,
     kit, magazine, scope, holster`),
+  vehicle: parseList("veiculo, automovel, vehicle"),
 };
 
 /** Only needed where a make has no label, or contains a word that is a label elsewhere. */

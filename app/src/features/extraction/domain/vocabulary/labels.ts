@@ -62,7 +62,7 @@ export const LABELS: LabelDefinition[] = [
       ...parseList(`
         prazo de validade, periodo de validade, prazo de vigencia, periodo de vigencia, valido, valida,
         valido ate, valida ate, validade ate, vigente, vigente ate, vence, vencendo, expira, expirando,
-        vigorara, expires, expires on, valid, valid until, valid to, valid through, valid thru, validity,
+        vigorara, vale ate, valera, expires, expires on, valid, valid until, valid to, valid through, valid thru, validity,
         validity period, period of validity, exp date, vence em, expira em`),
     ],
   },
@@ -73,7 +73,7 @@ export const LABELS: LabelDefinition[] = [
     phrases: [
       ...withDateNoun("termino, fim, final, retorno, end"),
       ...parseList(
-        "val, venc, exp, ate, until, periodo autorizado, periodo do transporte",
+        "val, venc, exp, ate, until, to, prazo, periodo autorizado, periodo do transporte",
       ),
     ],
   },

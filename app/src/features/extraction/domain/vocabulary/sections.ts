@@ -6,7 +6,7 @@ export type Section =
   | "holder"
   | "thirdParty"
   | "examiner"
-  | "ammunition"
+  | "otherProduct"
   | "cr"
   | "invoice";
 
@@ -20,13 +20,13 @@ export const SECTION_HEADINGS: Record<Section, string[]> = {
     associado, pessoais, holder, owner, applicant`),
   thirdParty: parseList(`
     fornecedor, vendedor, loja, estabelecimento, emitente, clube, entidade, entidade de tiro, destino,
-    origem, local de destino, local de origem, transportador, transportadora, veiculo, supplier, dealer,
-    seller, destination, vehicle`),
+    origem, local de destino, local de origem, transportador, transportadora, fatura, duplicatas, supplier, dealer,
+    seller, destination`),
   examiner: parseList(`
     avaliador, avaliadora, instrutor, instrutora, instrutor de armamento e tiro, iat, examinador,
     psicologo, psicologa, armeiro, responsavel tecnico, profissional, credenciamento, examiner, instructor`),
-  ammunition: parseList(
-    "municao, municoes, insumos, acessorios, ammunition, accessories",
+  otherProduct: parseList(
+    "municao, municoes, insumos, acessorios, veiculo, ammunition, accessories, vehicle",
   ),
   cr: parseList("certificado de registro, cr"),
   invoice: parseList("nota fiscal"),
