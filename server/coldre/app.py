@@ -2,6 +2,7 @@
 
 from pathlib import Path
 
+import structlog
 from flask import Flask
 from flask_migrate import Migrate
 from redis import Redis
@@ -23,8 +24,14 @@ from coldre.sync.commands import sync_cli
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 
+class ColdreFlask(Flask):
+    def log_exception(self, exc_info: tuple[object, object, object]) -> None:
+        """Log without the request's path, which Flask includes and which can hold a file's hash."""
+        structlog.get_logger().error("unhandled_exception", exc_info=exc_info)
+
+
 def create_app(config: Config, purchase_verifiers: PurchaseVerifiers) -> Flask:
-    app = Flask("coldre", static_folder=None)
+    app = ColdreFlask("coldre", static_folder=None)
     app.config.update(config)
 
     register_request_logging(app)

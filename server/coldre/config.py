@@ -4,6 +4,7 @@ from collections.abc import Mapping
 from datetime import timedelta
 from typing import Any
 
+from limits import parse_many
 from marshmallow import EXCLUDE, Schema, ValidationError, fields, validate
 from sqlalchemy import make_url
 
@@ -19,6 +20,18 @@ REDIS_OPTIONS = {
 
 class ConfigError(Exception):
     """A required environment variable is missing or invalid."""
+
+
+def _validate_rate_limit(limit: str) -> None:
+    # Flask-Limiter would log a malformed limit and enforce none.
+    try:
+        parse_many(limit)
+    except ValueError as error:
+        raise ValidationError("Must have the format '5 per minute; 20 per day'.") from error
+
+
+def _define_rate_limit(default: str) -> fields.String:
+    return fields.String(load_default=default, validate=_validate_rate_limit)
 
 
 class EnvironmentSchema(Schema):
@@ -43,9 +56,9 @@ class EnvironmentSchema(Schema):
     S3_ACCESS_KEY_ID = fields.String(required=True)
     S3_SECRET_ACCESS_KEY = fields.String(required=True)
     MEDIA_QUOTA_BYTES = fields.Integer(load_default=2 * 1024**3, validate=validate.Range(min=0))
-    CODE_LIMIT_PER_EMAIL = fields.String(load_default="5 per 15 minutes; 20 per day")
-    VERIFY_LIMIT_PER_EMAIL = fields.String(load_default="10 per 15 minutes; 30 per day")
-    AUTH_LIMIT_PER_ADDRESS = fields.String(load_default="20 per minute; 200 per hour")
+    CODE_LIMIT_PER_EMAIL = _define_rate_limit("5 per 15 minutes; 20 per day")
+    VERIFY_LIMIT_PER_EMAIL = _define_rate_limit("10 per 15 minutes; 30 per day")
+    AUTH_LIMIT_PER_ADDRESS = _define_rate_limit("20 per minute; 200 per hour")
 
 
 def parse_environment(schema: Schema, environment: Mapping[str, str]) -> Config:

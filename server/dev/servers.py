@@ -1,7 +1,6 @@
 """The two ways in which `python -m dev` runs the server. Closing `stack` stops everything."""
 
 import os
-import sys
 from contextlib import ExitStack
 
 from flask import Flask
@@ -26,7 +25,7 @@ from dev.environment import (
     create_temporary_environment,
 )
 from dev.mail import run_smtp_server
-from dev.processes import run_process
+from dev.processes import WORKER_COMMAND, run_process
 from dev.purchases import FAKE_VERIFIERS
 from dev.sample_clubs import create_sample_clubs
 from dev.serving import find_free_port, serve_app
@@ -34,7 +33,6 @@ from dev.storage import run_s3_server
 
 DEFAULT_PORT = 5080
 LOCAL_ORIGIN_PATTERN = r"^http://(localhost|127\.0\.0\.1):\d+$"
-WORKER_COMMAND = "celery --quiet --app dev.wsgi:celery worker --pool solo"
 
 
 def start_development_server(stack: ExitStack) -> str:
@@ -52,7 +50,7 @@ def start_development_server(stack: ExitStack) -> str:
     with app.app_context():
         _forget_media()
         create_sample_clubs()
-    stack.enter_context(run_process([sys.executable, "-m", *WORKER_COMMAND.split()], environment))
+    stack.enter_context(run_process(WORKER_COMMAND, environment))
     return stack.enter_context(serve_app(app, host, port))
 
 

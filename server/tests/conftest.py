@@ -86,3 +86,43 @@ def record_statements(app):
             event.remove(engine, "before_cursor_execute", append_statement)
 
     return record
+
+
+@pytest.fixture
+def sign_in_premium(sign_in):
+    """Like `sign_in`, for an account on the premium plan."""
+
+    def sign_in_and_purchase(*email):
+        device = sign_in(*email)
+        device.purchase()
+        return device
+
+    return sign_in_and_purchase
+
+
+@pytest.fixture
+def phone(sign_in_premium):
+    return sign_in_premium()
+
+
+@pytest.fixture
+def second_phone(sign_in_premium):
+    """Another device of `phone`'s user."""
+    return sign_in_premium()
+
+
+@pytest.fixture
+def other_user(sign_in_premium):
+    return sign_in_premium("bruno@example.com")
+
+
+@pytest.fixture
+def list_object_keys(app):
+    """Return a function that lists the bucket's objects of one device's user."""
+    storage = app.extensions["object_storage"]
+
+    def list_keys(device):
+        listing = storage.client.list_objects_v2(Bucket=storage.bucket, Prefix=str(device.user_id))
+        return [item["Key"] for item in listing.get("Contents", [])]
+
+    return list_keys

@@ -4,9 +4,8 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import UTC, datetime
-from http import HTTPStatus
 
-from appstoreserverlibrary.api_client import APIException, AppStoreServerAPIClient
+from appstoreserverlibrary.api_client import APIError, APIException, AppStoreServerAPIClient
 from appstoreserverlibrary.models.Environment import Environment
 from appstoreserverlibrary.models.LastTransactionsItem import LastTransactionsItem
 from appstoreserverlibrary.models.Status import Status
@@ -27,6 +26,10 @@ from coldre.billing.verifier import (
 
 # App Review buys in the sandbox. The library checks no signature in its other environments.
 ENVIRONMENTS = (Environment.PRODUCTION, Environment.SANDBOX)
+UNKNOWN_TRANSACTION_ERRORS = {
+    APIError.ORIGINAL_TRANSACTION_ID_NOT_FOUND,
+    APIError.TRANSACTION_ID_NOT_FOUND,
+}
 
 
 @dataclass(frozen=True)
@@ -110,12 +113,8 @@ def _translate_errors() -> Iterator[None]:
     try:
         yield
     except APIException as error:
-        if error.http_status_code == HTTPStatus.NOT_FOUND and not _is_retryable(error):
+        if error.api_error in UNKNOWN_TRANSACTION_ERRORS:
             raise InvalidPurchaseError("Apple does not know the transaction.") from error
         raise StoreUnavailableError(Store.APPLE) from error
     except (RequestException, VerificationException) as error:
         raise StoreUnavailableError(Store.APPLE) from error
-
-
-def _is_retryable(error: APIException) -> bool:
-    return error.api_error is None or error.api_error.name.endswith("_RETRYABLE")

@@ -27,7 +27,8 @@ ACCESS_STATES = {
     "SUBSCRIPTION_STATE_CANCELED",
     "SUBSCRIPTION_STATE_IN_GRACE_PERIOD",
 }
-INVALID_TOKEN_STATUSES = {HTTPStatus.BAD_REQUEST, HTTPStatus.NOT_FOUND, HTTPStatus.GONE}
+# Not 404, which Google also answers for an unknown package: that must not end every plan.
+INVALID_TOKEN_STATUSES = {HTTPStatus.BAD_REQUEST, HTTPStatus.GONE}
 
 
 class GoogleVerifier:

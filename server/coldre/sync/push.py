@@ -63,7 +63,7 @@ def apply_changes(state: SyncState, changes: Sequence[Change]) -> dict[RecordKey
             }
         )
     if rows:
-        _upsert_records(rows)
+        upsert_records(rows)
     return bodies
 
 
@@ -107,7 +107,7 @@ def _set_remote_keys(user_id: UUID, attachments: list[dict[str, Any]]) -> None:
         attachment["remoteKey"] = sha256 if sha256 in stored_hashes else None
 
 
-def _upsert_records(rows: list[dict[str, Any]]) -> None:
+def upsert_records(rows: list[dict[str, Any]]) -> None:
     # One JSON parameter costs the driver far less than ten parameters for each row.
     columns = Record.__table__.columns
     source = (
