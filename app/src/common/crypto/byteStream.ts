@@ -1,5 +1,4 @@
-/** The most that a stream holds in memory at once. */
-const CHUNK_BYTE_COUNT = 256 * 1024;
+export const CHUNK_BYTE_COUNT = 256 * 1024;
 
 export interface ByteSource {
   readonly sizeBytes: number;
@@ -30,14 +29,20 @@ export async function readExactly(
   return bytes;
 }
 
-/** Copies the next `byteCount` bytes of `source` in chunks. */
+/** Copies the next `byteCount` bytes of `source`, reading each chunk while the previous one is written. */
 export async function copyBytes(
   source: ByteSource,
   sink: ByteSink,
   byteCount = source.sizeBytes,
 ): Promise<void> {
+  let previousWrite = Promise.resolve();
   for (let offset = 0; offset < byteCount; offset += CHUNK_BYTE_COUNT) {
     const chunkByteCount = Math.min(CHUNK_BYTE_COUNT, byteCount - offset);
-    await sink.write(await readExactly(source, chunkByteCount));
+    const read = readExactly(source, chunkByteCount);
+    // A failure closes both files, so neither call may still be running when one is thrown.
+    await Promise.allSettled([previousWrite, read]);
+    await previousWrite;
+    previousWrite = sink.write(await read);
   }
+  await previousWrite;
 }

@@ -52,7 +52,8 @@ export const backup = {
   omissions: {
     title_one: "Leave out {{count}} attachment?",
     title_other: "Leave out {{count}} attachments?",
-    message:
+    message: "Everything else goes into the backup.",
+    downloadMessage:
       "Everything else goes into the backup. To include a file that is not on this phone, connect to the internet, sign in and export again.",
     notDownloaded: "Not on this phone",
     damaged: "Damaged; attach it again",
@@ -62,27 +63,35 @@ export const backup = {
     title: "Restore a backup",
     description:
       "Bring your collection back from a .coldre file. You see what it contains before anything changes.",
+    chooseTitle: "Have a backup file?",
     open: "Restore from a file",
     choose: "Choose the backup file",
+    passwordDescription:
+      "Enter the password that was chosen when this backup was exported.",
     chooseAnother: "Choose another file",
     submit: "Open backup",
     preparing: "Checking the password…",
     decrypting: "Checking the backup…",
     reviewTitle: "In this backup",
+    verified: "Ready to restore",
     lastChange: "Last change: {{date}}",
     current: "On this phone now",
     replaceWarning: "Restoring replaces everything that is on this phone.",
     start: "Restore",
-    confirmTitle: "Replace this phone's data?",
-    confirmMessage:
-      "The firearms, documents and attachments on this phone are replaced by those in the backup. This cannot be undone. Your PIN and plan stay the same.",
-    confirmEmptyTitle: "Restore this backup?",
-    confirmEmptyMessage:
-      "Its firearms, documents and attachments are copied to this phone. Your PIN and plan stay the same.",
+    confirmReplace: {
+      title: "Replace this phone's data?",
+      message:
+        "The firearms, documents and attachments on this phone are replaced by those in the backup. This cannot be undone. Your PIN and plan stay the same.",
+      confirm: "Replace",
+    },
+    confirmEmpty: {
+      title: "Restore this backup?",
+      message:
+        "Its firearms, documents and attachments are copied to this phone. Your PIN and plan stay the same.",
+      confirm: "Restore now",
+    },
     accountNote:
       "Restoring deletes nothing from your account: what is synced there comes back at the next sync.",
-    confirm: "Replace",
-    confirmEmpty: "Restore now",
     done: "Backup restored",
     errors: {
       damaged: "Wrong password or damaged file",

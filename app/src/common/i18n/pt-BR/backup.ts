@@ -59,7 +59,8 @@ export const backup: Translation<typeof source> = {
   omissions: {
     title_one: "Deixar {{count}} anexo de fora?",
     title_other: "Deixar {{count}} anexos de fora?",
-    message:
+    message: "Todo o resto entra no backup.",
+    downloadMessage:
       "Todo o resto entra no backup. Para incluir um arquivo que não está neste celular, conecte-se à internet, entre na conta e exporte de novo.",
     notDownloaded: "Não está neste celular",
     damaged: "Danificado; anexe de novo",
@@ -69,27 +70,35 @@ export const backup: Translation<typeof source> = {
     title: "Restaurar backup",
     description:
       "Recupere seu acervo a partir de um arquivo .coldre. Você vê o conteúdo antes de qualquer alteração.",
+    chooseTitle: "Tem um arquivo de backup?",
     open: "Restaurar de um arquivo",
     choose: "Escolher o arquivo",
+    passwordDescription:
+      "Digite a senha escolhida quando este backup foi exportado.",
     chooseAnother: "Escolher outro arquivo",
     submit: "Abrir backup",
     preparing: "Verificando a senha…",
     decrypting: "Verificando o backup…",
     reviewTitle: "Neste backup",
+    verified: "Pronto para restaurar",
     lastChange: "Última alteração: {{date}}",
     current: "Neste celular agora",
     replaceWarning: "A restauração substitui tudo o que está neste celular.",
     start: "Restaurar",
-    confirmTitle: "Substituir os dados deste celular?",
-    confirmMessage:
-      "As armas, os documentos e os anexos deste celular serão substituídos pelos do backup. Não é possível desfazer. Seu PIN e seu plano não mudam.",
-    confirmEmptyTitle: "Restaurar este backup?",
-    confirmEmptyMessage:
-      "As armas, os documentos e os anexos serão copiados para este celular. Seu PIN e seu plano não mudam.",
+    confirmReplace: {
+      title: "Substituir os dados deste celular?",
+      message:
+        "As armas, os documentos e os anexos deste celular serão substituídos pelos do backup. Não é possível desfazer. Seu PIN e seu plano não mudam.",
+      confirm: "Substituir",
+    },
+    confirmEmpty: {
+      title: "Restaurar este backup?",
+      message:
+        "As armas, os documentos e os anexos serão copiados para este celular. Seu PIN e seu plano não mudam.",
+      confirm: "Restaurar agora",
+    },
     accountNote:
       "A restauração não exclui nada da sua conta: o que está sincronizado nela volta na próxima sincronização.",
-    confirm: "Substituir",
-    confirmEmpty: "Restaurar agora",
     done: "Backup restaurado",
     errors: {
       damaged: "Senha incorreta ou arquivo danificado",

@@ -1,7 +1,12 @@
+import {
+  addDays,
+  type CalendarDate,
+  toLocalTime,
+} from "@/common/dates/calendarDate";
 import type { RecordSet } from "@/database/records";
 
 /** Both the age of a change that needs a backup and how long a dismissal lasts. */
-const GRACE_PERIOD_MS = 30 * 86_400_000;
+const GRACE_PERIOD_DAYS = 30;
 
 /** Epoch milliseconds, or null for what never happened. */
 export interface BackupHistory {
@@ -15,7 +20,7 @@ interface SuggestionInput {
   records: RecordSet;
   history: BackupHistory;
   sync: { lastSyncAt: string | null; pendingCount: number };
-  nowMs: number;
+  today: CalendarDate;
 }
 
 /** True when a change older than the grace period is in no backup and was not synced. */
@@ -23,9 +28,9 @@ export function shouldSuggestBackup({
   records,
   history,
   sync,
-  nowMs,
+  today,
 }: SuggestionInput): boolean {
-  const cutoffMs = nowMs - GRACE_PERIOD_MS;
+  const cutoffMs = toLocalTime(addDays(today, -GRACE_PERIOD_DAYS)).getTime();
   const isDismissed = (history.dismissedAtMs ?? 0) > cutoffMs;
   const isFullySynced = sync.lastSyncAt !== null && sync.pendingCount === 0;
   if (isDismissed || isFullySynced) return false;

@@ -127,3 +127,11 @@ export function sumAttachmentBytes(
 ): number {
   return attachments.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
 }
+
+/** The latest `updatedAt`, or undefined if there is no record. */
+export function findLastChange(records: RecordSet): string | undefined {
+  return [...records.firearms, ...records.documents, ...records.attachments]
+    .map((record) => record.updatedAt)
+    .sort()
+    .pop();
+}

@@ -32,8 +32,8 @@ export interface Omission {
 export interface ExportedBackup {
   uri: string;
   fileName: string;
-  records: RecordSet;
-  /** When `records` were read. */
+  sizeBytes: number;
+  /** When the records were read. */
   exportedAtMs: number;
   dispose(): void;
 }
@@ -91,13 +91,13 @@ export function createBackupExporter({
   ): Promise<Omission[]> {
     const omissions: Omission[] = [];
     for (const attachment of attachments) {
-      throwIfCancelled(signal);
       try {
         verifyDigest(attachment, await digestAttachment(attachment));
       } catch {
         const cause = attachment.localPath ? "damaged" : "notDownloaded";
         omissions.push({ attachment, cause });
       }
+      throwIfCancelled(signal);
     }
     return omissions;
   }
@@ -127,7 +127,8 @@ export function createBackupExporter({
       dispose();
       throw error;
     }
-    return { uri, fileName, records, exportedAtMs, dispose };
+    const sizeBytes = progress.getProcessedBytes();
+    return { uri, fileName, sizeBytes, exportedAtMs, dispose };
   }
 
   function listRecordsExcept(omissions: Omission[]): RecordSet {
@@ -155,6 +156,7 @@ export function createBackupExporter({
       const backup = await writeTemporaryFile(records, request);
       return { status: "exported", backup };
     } catch (error) {
+      throwIfCancelled(signal);
       if (error instanceof DiskFullError) throw error;
       const omissions = await findOmissions(records.attachments, signal);
       if (omissions.length === 0) throw error;

@@ -62,7 +62,6 @@ export async function writeBackup(
 ): Promise<void> {
   const salt = credentials.cryptography.randomBytes(SALT_BYTE_COUNT);
   const parameters = await deriveCipherParameters(credentials, salt);
-  await output.write(parameters.preamble);
   await encryptStream(parameters, output, async (plaintext) => {
     await writeManifest(plaintext, records);
     for (const attachment of records.attachments) {

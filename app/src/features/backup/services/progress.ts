@@ -12,6 +12,7 @@ export interface TaskControl {
 }
 
 interface ProgressTracker {
+  getProcessedBytes(): number;
   trackSink(sink: ByteSink): ByteSink;
   trackSource(source: ByteSource): ByteSource;
 }
@@ -40,6 +41,7 @@ export function createProgressTracker(
   }
 
   return {
+    getProcessedBytes: () => processedBytes,
     trackSink: (sink) => ({
       async write(bytes) {
         await sink.write(bytes);

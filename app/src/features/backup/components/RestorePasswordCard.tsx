@@ -1,0 +1,86 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactNode } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+
+import { Banner } from "@/common/components/Banner";
+import { Button } from "@/common/components/Button";
+import { runInBackground } from "@/common/logging";
+import type { PickedFile } from "@/platform/filePicker";
+
+import { restoreFormSchema } from "../domain/passwordForms";
+import type { RestoreFlow } from "../hooks/useRestore";
+
+import { PasswordField } from "./PasswordField";
+import { SectionCard } from "./SectionCard";
+import { TaskProgress } from "./TaskProgress";
+
+interface Props {
+  file: PickedFile;
+  flow: RestoreFlow;
+}
+
+export function RestorePasswordCard({ file, flow }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { error, percent } = flow;
+  const form = useForm({
+    resolver: zodResolver(restoreFormSchema),
+    defaultValues: { password: "" },
+  });
+
+  const submitForm = form.handleSubmit(({ password }) => {
+    Keyboard.dismiss();
+    return flow.stageFile(file, password);
+  });
+
+  return (
+    <SectionCard
+      icon="file-lock-outline"
+      title={file.name}
+      description={t("backup.restore.passwordDescription")}
+    >
+      {percent !== null ? (
+        <TaskProgress
+          label={t(
+            percent === 0
+              ? "backup.restore.preparing"
+              : "backup.restore.decrypting",
+          )}
+          percent={percent}
+          onCancel={flow.cancelRestore}
+        />
+      ) : (
+        <>
+          <PasswordField
+            control={form.control}
+            name="password"
+            label={t("backup.password.label")}
+            autoComplete="current-password"
+            returnKeyType="go"
+            onSubmitEditing={() =>
+              runInBackground("submitRestore", submitForm())
+            }
+          />
+          {error && (
+            <Banner
+              icon="alert-circle"
+              tone="expired"
+              message={t(`backup.restore.errors.${error}`)}
+            />
+          )}
+          <Button
+            icon="lock-open-outline"
+            label={t("backup.restore.submit")}
+            onPress={submitForm}
+          />
+          <Button
+            variant="text"
+            label={t("backup.restore.chooseAnother")}
+            onPress={flow.pickFile}
+          />
+        </>
+      )}
+    </SectionCard>
+  );
+}

@@ -1,0 +1,183 @@
+import { randomUUID } from "node:crypto";
+import fs from "node:fs";
+import path from "node:path";
+
+import { openStorage } from "@/app/openStorage";
+import { createRecordRepository } from "@/database/recordRepository";
+import { createRecordSet, type RecordSet } from "@/database/records";
+import { createRecordWriter } from "@/database/recordWriter";
+import type { Attachment } from "@/features/attachments/domain/attachment";
+import { createAttachmentStore } from "@/features/attachments/services/attachmentStore";
+import type { Omission } from "@/features/backup/services/backupExporter";
+import { createBackupService } from "@/features/backup/services/backupService";
+import { createChangeQueue } from "@/features/sync/services/changeQueue";
+
+import {
+  createFakePlatform,
+  type FakePlatform,
+} from "../fakes/createFakePlatform";
+
+import { createDocument, createFirearm, SAMPLE_INSTANT } from "./sampleRecords";
+
+export const PASSWORD = "secret123";
+export const PICKED_URI = "file:///picked/backup.coldre";
+
+export const readFixture = (): Buffer =>
+  fs.readFileSync(path.join(__dirname, "../fixtures/backup-v1.coldre"));
+
+export const createRequest = (password = PASSWORD) => ({
+  password,
+  signal: new AbortController().signal,
+  onProgress: () => undefined,
+});
+
+export type Phone = Awaited<ReturnType<typeof startPhone>>;
+
+export async function startPhone(
+  platform: FakePlatform = createFakePlatform(),
+) {
+  const { database, dataKey } = await openStorage(platform);
+  platform.secureStore.values.set("pin", "x");
+  const repository = createRecordRepository(database);
+  const attachmentStore = createAttachmentStore({ ...platform, dataKey });
+  const changeQueue = createChangeQueue(platform);
+  const base = {
+    ...platform,
+    database,
+    repository,
+    attachmentStore,
+    changeQueue,
+  };
+  const recordWriter = createRecordWriter(base);
+  const mediaTransfer = { downloadMissing: () => Promise.resolve() };
+  const backup = createBackupService({ ...base, recordWriter, mediaTransfer });
+  attachmentStore.removeAllExcept(repository.listLocalPaths());
+  backup.start();
+  return {
+    platform,
+    repository,
+    attachmentStore,
+    changeQueue,
+    recordWriter,
+    mediaTransfer,
+    backup,
+  };
+}
+
+/** Stores `content`, and returns an attachment that is not saved yet. */
+export async function createAttachment(
+  phone: Phone,
+  content: Uint8Array,
+  values?: Partial<Attachment>,
+): Promise<Attachment> {
+  return {
+    ...(await phone.attachmentStore.importStream((sink) =>
+      sink.write(content),
+    )),
+    id: randomUUID(),
+    documentId: randomUUID(),
+    name: "craf.pdf",
+    mime: "pdf",
+    remoteKey: null,
+    updatedAt: SAMPLE_INSTANT,
+    deleted: false,
+    ...values,
+  };
+}
+
+export function saveRecords(
+  phone: Phone,
+  records: Partial<RecordSet>,
+): Promise<void> {
+  return phone.recordWriter.runExclusive((committer) =>
+    committer.upsert(createRecordSet(records)),
+  );
+}
+
+/** Saves a firearm and its CRAF, with a PDF and a photo whose contents name the serial. */
+export async function saveCollection(phone: Phone, serial: string) {
+  const firearm = createFirearm({ serial });
+  const document = createDocument({ kind: "craf", firearmId: firearm.id });
+  const documentId = document.id;
+  const pdf = await createAttachment(
+    phone,
+    Buffer.from(`%PDF-1.7 ${serial} %%EOF`),
+    { documentId },
+  );
+  const photo = await createAttachment(
+    phone,
+    Buffer.from(`photo of ${serial}`),
+    { documentId, name: "verso.jpg", mime: "jpeg" },
+  );
+  await saveRecords(phone, {
+    firearms: [firearm],
+    documents: [document],
+    attachments: [pdf, photo],
+  });
+  return { firearm, document, pdf, photo };
+}
+
+export async function exportBytes(
+  phone: Phone,
+  password = PASSWORD,
+  acceptedOmissions: Omission[] = [],
+): Promise<Uint8Array> {
+  const result = await phone.backup.exportBackup({
+    ...createRequest(password),
+    acceptedOmissions,
+  });
+  if (result.status !== "exported")
+    throw new Error(`Export ended with status ${result.status}`);
+  const bytes = phone.platform.fileStore.readFile(result.backup.uri);
+  result.backup.dispose();
+  return bytes;
+}
+
+/** The backup of another phone that holds `saveCollection`. */
+export async function createBackupOf(serial: string): Promise<Uint8Array> {
+  const phone = await startPhone();
+  await saveCollection(phone, serial);
+  return exportBytes(phone);
+}
+
+export function stageBytes(
+  phone: Phone,
+  bytes: Uint8Array,
+  request = createRequest(),
+) {
+  phone.platform.fileStore.writeFile(PICKED_URI, bytes);
+  return phone.backup.stageRestore({ ...request, uri: PICKED_URI });
+}
+
+export async function restoreBytes(
+  phone: Phone,
+  bytes: Uint8Array,
+  password = PASSWORD,
+): Promise<void> {
+  const staged = await stageBytes(phone, bytes, createRequest(password));
+  try {
+    await staged.commit();
+  } finally {
+    await staged.dispose();
+  }
+}
+
+export const listStoredFiles = (phone: Phone): string[] =>
+  phone.platform.fileStore.listTree("file:///documents");
+
+/** The live records, with each attachment's decrypted content in place of its `localPath`. */
+export async function readCollection(phone: Phone) {
+  const records = phone.repository.listLive();
+  const attachments = [];
+  for (const { localPath, ...attachment } of records.attachments) {
+    const chunks: Uint8Array[] = [];
+    await phone.attachmentStore.decryptTo(localPath ?? "", {
+      write: (bytes) => Promise.resolve(void chunks.push(bytes)),
+    });
+    attachments.push({
+      ...attachment,
+      content: Buffer.concat(chunks).toString("latin1"),
+    });
+  }
+  return { ...records, attachments };
+}
