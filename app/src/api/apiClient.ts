@@ -30,7 +30,7 @@ export interface ApiClient {
   ): Promise<Result>;
   getSession(): Promise<Session | null>;
   setSession(session: Session | null): Promise<void>;
-  /** Fires after the server has refused the refresh token. */
+  /** Fires when a request finds no session, as after this client or the background task had its refresh refused. */
   onSessionExpired(listener: () => void): Unsubscribe;
 }
 
@@ -61,7 +61,12 @@ export function createApiClient({
       ...(token && createBearerHeader(token)),
     } as AxiosRequestConfig["headers"];
     try {
-      return await http.request<Body>({ ...config, headers });
+      const response = await http.request<Body>({ ...config, headers });
+      // axios returns a body that is not JSON, such as a Wi-Fi login page, as a string.
+      if (typeof response.data === "string" && response.data !== "") {
+        throw new ApiError(response.status);
+      }
+      return response;
     } catch (error) {
       if (!axios.isAxiosError(error)) throw error;
       throw error.response?.status
@@ -72,6 +77,7 @@ export function createApiClient({
 
   async function requireSession(userId?: string): Promise<Session> {
     const session = await sessionStorage.get();
+    if (!session) expiryListeners.forEach((listener) => listener());
     // A request that began for one user must not be retried as the next one.
     if (!session || (userId && session.user.id !== userId)) {
       throw new NoSessionError("No session is stored for the request's user");
@@ -94,9 +100,7 @@ export function createApiClient({
     } catch (error) {
       // Only a refusal ends the session: a network or server failure keeps it.
       if (!hasStatus(error, HTTP_STATUS.unauthorized)) throw error;
-      if (await sessionStorage.replace(session, null)) {
-        expiryListeners.forEach((listener) => listener());
-      }
+      await sessionStorage.replace(session, null);
     }
   }
 

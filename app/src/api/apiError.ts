@@ -2,10 +2,8 @@ import type { Schemas } from "./types";
 
 export const HTTP_STATUS = {
   ok: 200,
-  badRequest: 400,
   unauthorized: 401,
   forbidden: 403,
-  conflict: 409,
   contentTooLarge: 413,
   tooManyRequests: 429,
 } as const;

@@ -17,8 +17,8 @@ export interface Session {
 export interface SessionStorage {
   get(): Promise<Session | null>;
   set(session: Session | null): Promise<void>;
-  /** Stores `next` only if `previous` is still the stored session, and reports whether it did. */
-  replace(previous: Session, next: Session | null): Promise<boolean>;
+  /** Stores `next` only if `previous` is still the stored session. */
+  replace(previous: Session, next: Session | null): Promise<void>;
 }
 
 export function createSessionStorage(secureStore: SecureStore): SessionStorage {
@@ -39,10 +39,8 @@ export function createSessionStorage(secureStore: SecureStore): SessionStorage {
     set: (session) => mutex.runExclusive(() => write(session)),
     replace: (previous, next) =>
       mutex.runExclusive(async () => {
-        const isCurrent =
-          (await read())?.refreshToken === previous.refreshToken;
-        if (isCurrent) await write(next);
-        return isCurrent;
+        const stored = await read();
+        if (stored?.refreshToken === previous.refreshToken) await write(next);
       }),
   };
 }
