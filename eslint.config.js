@@ -31,7 +31,15 @@ const userInterface = {
   message: "Services and domain rules must not import the user interface.",
 };
 const inputOutput = {
-  group: ["**/services/**", "@/database/*", "@/platform/*", "@/api/*", "axios"],
+  group: [
+    "**/services/**",
+    "@/database/*",
+    "!@/database/records",
+    "!@/database/tombstones",
+    "@/platform/*",
+    "@/api/*",
+    "axios",
+  ],
   allowTypeImports: true,
   message: "Domain rules must not import code that performs I/O.",
 };
@@ -57,6 +65,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     settings: {
+      "import/internal-regex": "^@/",
       "import/resolver": { typescript: { project: "app/tsconfig.json" } },
     },
     rules: {

@@ -6,7 +6,11 @@ const createProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
   resolver: "react-native-reanimated/jest/resolver",
-  moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/src/$1",
+    // The presets have no XMLHttpRequest, so axios needs its Node build.
+    "^axios$": require.resolve("axios"),
+  },
   transform: {
     "\\.mjs$": [
       "babel-jest",
@@ -23,6 +27,8 @@ const createProject = (platform) => ({
 });
 
 module.exports = {
+  globalSetup: "<rootDir>/test/support/server/globalSetup.js",
+  globalTeardown: "<rootDir>/test/support/server/globalTeardown.js",
   testTimeout: 120_000,
   projects: [
     createProject("ios"),

@@ -5,3 +5,6 @@ export function normalizeText(text: string): string {
     .toLowerCase()
     .replace(/[^a-z0-9]/g, "");
 }
+
+/** The limit of each one-line text field except the serial. The server enforces the same. */
+export const MAX_FIELD_LENGTH = 80;

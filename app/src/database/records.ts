@@ -4,9 +4,6 @@ import type { Firearm } from "@/features/firearms/domain/firearm";
 
 export const RECORD_SOURCES = ["manual", "club"] as const;
 
-/** The limit of each one-line text field except the serial. The server enforces the same. */
-export const MAX_FIELD_LENGTH = 80;
-
 export interface SyncedRecord {
   id: string;
   /** ISO 8601 in UTC with milliseconds, so that strings compare chronologically. */

@@ -14,27 +14,32 @@ const useStyles = createStylesHook(({ colors }) => ({
   position: { justifyContent: "flex-end", marginBottom: 0 },
   sheet: {
     maxHeight: "90%",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.xl,
     borderTopLeftRadius: radii.summary,
     borderTopRightRadius: radii.summary,
     backgroundColor: colors.surface,
   },
-  content: { paddingHorizontal: spacing.xl, paddingTop: spacing.xl },
-  title: { marginBottom: spacing.sm },
 }));
 
 interface SheetProps {
   isVisible: boolean;
   title: string;
   onDismiss: () => void;
+  children: ReactNode;
 }
 
-/** A bottom sheet. It is drawn in Paper's portal, under the lock screen; a native modal would cover the lock. */
-export function Sheet({
+/**
+ * A bottom sheet whose children scroll by themselves. It is drawn in Paper's portal, under the
+ * lock screen; a native modal would cover the lock.
+ */
+export function ListSheet({
   isVisible,
   title,
   onDismiss,
   children,
-}: SheetProps & { children: ReactNode }): ReactNode {
+}: SheetProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -45,21 +50,25 @@ export function Sheet({
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t("common.close")}
         style={styles.position}
-        contentContainerStyle={styles.sheet}
+        contentContainerStyle={[
+          styles.sheet,
+          { paddingBottom: insets.bottom + spacing.lg },
+        ]}
       >
-        <ScrollView
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: insets.bottom + spacing.lg },
-          ]}
-        >
-          <Text variant="heading" role="heading" style={styles.title}>
-            {title}
-          </Text>
-          {children}
-        </ScrollView>
+        <Text variant="heading" role="heading">
+          {title}
+        </Text>
+        {children}
       </Modal>
     </Portal>
+  );
+}
+
+export function Sheet({ children, ...sheetProps }: SheetProps): ReactNode {
+  return (
+    <ListSheet {...sheetProps}>
+      <ScrollView>{children}</ScrollView>
+    </ListSheet>
   );
 }
 
@@ -68,7 +77,7 @@ export interface Option<Value> {
   label: string;
 }
 
-interface OptionSheetProps<Value> extends SheetProps {
+interface OptionSheetProps<Value> extends Omit<SheetProps, "children"> {
   options: Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;

@@ -4,6 +4,12 @@ export const common = {
   cancel: "Cancel",
   close: "Close",
   delete: "Delete",
+  done: "Done",
+  missing: {
+    title: "This is no longer here",
+    message: "It was deleted on this phone or on another one.",
+    action: "Go back",
+  },
   dismiss: "Dismiss",
   edit: "Edit",
   loading: "Loading",

@@ -7,6 +7,12 @@ export const common: Translation<typeof source> = {
   cancel: "Cancelar",
   close: "Fechar",
   delete: "Excluir",
+  done: "Concluir",
+  missing: {
+    title: "Este item não está mais aqui",
+    message: "Ele foi excluído neste celular ou em outro.",
+    action: "Voltar",
+  },
   dismiss: "Dispensar",
   edit: "Editar",
   loading: "Carregando",

@@ -1,0 +1,25 @@
+export const reminders = {
+  channelName: "Reminders and notices",
+  schedule: "Reminder schedule",
+  dailyReminders: "Daily reminders at 09:00",
+  renewalNotices: "Renewal notices",
+  dailyCount_one: "{{count}} daily reminder at 09:00",
+  dailyCount_other: "{{count}} daily reminders at 09:00",
+  renewalCount_one: "And {{count}} earlier renewal notice",
+  renewalCount_other: "And {{count}} earlier renewal notices",
+  permissionDenied: "Notifications are off, so you get no expiry reminders.",
+  openSettings: "Turn on",
+  schedulingFailed: "The phone did not accept your reminders.",
+  notification: {
+    title_one: "A document expires {{deadline}}",
+    title_other:
+      "{{count}} documents need attention; the first expires {{deadline}}",
+    today: "today",
+    inDays_one: "tomorrow",
+    inDays_other: "in {{count}} days",
+    body: "Open Coldre for the details.",
+    renewalBody: "File the renewal at least 30 days before it expires.",
+    openApp: "Open Coldre to keep your reminders",
+    openAppBody: "The phone holds only a limited number at a time.",
+  },
+} as const;

@@ -1,0 +1,36 @@
+import type { RecordEdits } from "@/database/recordWriter";
+import type { AttachmentFile } from "@/features/attachments/domain/attachment";
+
+import type { DocumentFields } from "./document";
+
+type DocumentRecords = Required<Pick<RecordEdits, "documents" | "attachments">>;
+
+export function createAttachments(
+  documentId: string,
+  files: AttachmentFile[],
+  createId: () => string,
+): DocumentRecords["attachments"] {
+  return files.map((file) => ({
+    ...file,
+    id: createId(),
+    documentId,
+    deleted: false,
+  }));
+}
+
+export function createDocument(
+  id: string,
+  firearmId: string | null,
+  fields: DocumentFields,
+): DocumentRecords["documents"][number] {
+  return {
+    ...fields,
+    id,
+    firearmId,
+    archived: false,
+    source: "manual",
+    entityId: null,
+    removedByClub: false,
+    deleted: false,
+  };
+}

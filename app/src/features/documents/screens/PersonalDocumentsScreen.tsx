@@ -1,0 +1,43 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/common/components/Button";
+import { EmptyState } from "@/common/components/EmptyState";
+import { Fab } from "@/common/components/Fab";
+import { Screen } from "@/common/components/Screen";
+import { useCollection } from "@/features/firearms/hooks/useCollection";
+import { InboxButton } from "@/features/inbox/components/InboxButton";
+
+import { DocumentList } from "../components/DocumentList";
+
+export function PersonalDocumentsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { personalDocuments } = useCollection();
+  const hasDocuments =
+    personalDocuments.active.length + personalDocuments.archived.length > 0;
+  const addDocument = () => navigation.navigate("DocumentForm", {});
+
+  const emptyState = (
+    <EmptyState
+      icon="card-account-details-outline"
+      title={t("documents.emptyPersonal.title")}
+      message={t("documents.emptyPersonal.message")}
+    >
+      <Button icon="plus" label={t("documents.add")} onPress={addDocument} />
+    </EmptyState>
+  );
+  return (
+    <Screen
+      isTab
+      title={t("documents.personalTitle")}
+      actions={<InboxButton />}
+    >
+      <DocumentList group={personalDocuments} emptyState={emptyState} />
+      {hasDocuments && (
+        <Fab showsLabel label={t("documents.add")} onPress={addDocument} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,127 @@
+import { useMemo, useRef, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, useWindowDimensions, View } from "react-native";
+
+import { Header } from "@/common/components/Header";
+import { IconButton } from "@/common/components/IconButton";
+import { SafeArea } from "@/common/components/Screen";
+import { useBackHandler } from "@/common/hooks/useBackHandler";
+import { useRepositorySnapshot } from "@/features/attachments/hooks/useAttachments";
+import { getFirearmName } from "@/features/firearms/domain/firearmText";
+import { useCollection } from "@/features/firearms/hooks/useCollection";
+
+import { PresentationPageView } from "../components/PresentationPageView";
+import {
+  listPresentationPages,
+  type PresentationPage,
+} from "../domain/presentation";
+import { useDocumentStyles } from "../styles/useDocumentStyles";
+
+interface Props {
+  firearmId: string;
+  onClose: () => void;
+}
+
+/** Drawn over the lock screen, outside the navigator: whoever holds the phone can reach nothing else. */
+export function PresentationScreen({ firearmId, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useDocumentStyles();
+  const { width } = useWindowDimensions();
+  const collection = useCollection();
+  const snapshot = useRepositorySnapshot();
+  const entry = collection.firearmsById.get(firearmId);
+  const pages = useMemo(
+    () =>
+      entry
+        ? listPresentationPages(collection, entry, (id) =>
+            snapshot.repository.listAttachmentsOf(id),
+          )
+        : [],
+    [collection, entry, snapshot],
+  );
+  const pager = useRef<FlatList<PresentationPage>>(null);
+  const [pageIndex, setPageIndex] = useState(0);
+  useBackHandler(onClose);
+
+  function showPage(index: number): void {
+    setPageIndex(index);
+    pager.current?.scrollToIndex({ index, animated: false });
+  }
+
+  return (
+    <SafeArea>
+      <Header
+        title={entry && getFirearmName(t, entry.firearm)}
+        actions={
+          <IconButton
+            icon="lock-outline"
+            label={t("documents.presentation.close")}
+            onPress={onClose}
+          />
+        }
+      />
+      <FlatList
+        ref={pager}
+        horizontal
+        pagingEnabled
+        showsHorizontalScrollIndicator={false}
+        data={pages}
+        extraData={pageIndex}
+        getItemLayout={(_, index) => ({
+          index,
+          length: width,
+          offset: width * index,
+        })}
+        onScroll={({ nativeEvent }) =>
+          setPageIndex(Math.round(nativeEvent.contentOffset.x / width))
+        }
+        renderItem={({ item, index }) => (
+          <View aria-hidden={index !== pageIndex} style={{ width }}>
+            {/* Only the neighbours are decrypted ahead. */}
+            {Math.abs(index - pageIndex) <= 1 && (
+              <PresentationPageView page={item} />
+            )}
+          </View>
+        )}
+      />
+      <View style={styles.pager}>
+        <View style={styles.pagerButton}>
+          {pageIndex > 0 && (
+            <IconButton
+              icon="chevron-left"
+              label={t("documents.presentation.previous")}
+              onPress={() => showPage(pageIndex - 1)}
+            />
+          )}
+        </View>
+        <View
+          accessible
+          aria-label={t("documents.presentation.position", {
+            position: pageIndex + 1,
+            total: pages.length,
+          })}
+          style={styles.pageDots}
+        >
+          {pages.map(({ key }, index) => (
+            <View
+              key={key}
+              style={[
+                styles.pageDot,
+                index === pageIndex && styles.currentPageDot,
+              ]}
+            />
+          ))}
+        </View>
+        <View style={styles.pagerButton}>
+          {pageIndex < pages.length - 1 && (
+            <IconButton
+              icon="chevron-right"
+              label={t("documents.presentation.next")}
+              onPress={() => showPage(pageIndex + 1)}
+            />
+          )}
+        </View>
+      </View>
+    </SafeArea>
+  );
+}

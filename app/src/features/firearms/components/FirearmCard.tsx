@@ -1,0 +1,77 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Badge } from "@/common/components/Badge";
+import { Card } from "@/common/components/Card";
+import { Text } from "@/common/components/Text";
+import { TitleRow } from "@/common/components/TitleRow";
+import { useToday } from "@/common/hooks/useToday";
+import { layout } from "@/common/theme/layout";
+import { StatusBadge } from "@/features/documents/components/StatusBadge";
+import { describeEarliestExpiry } from "@/features/documents/domain/documentText";
+
+import type { FirearmEntry } from "../domain/collection";
+import { getFirearmName } from "../domain/firearmText";
+import { useFirearmStyles } from "../styles/useFirearmStyles";
+
+import { FirearmSilhouette } from "./FirearmSilhouette";
+
+export function FirearmCard({
+  entry: { firearm, documents, status, isLocked },
+}: {
+  entry: FirearmEntry;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useFirearmStyles();
+  const today = useToday();
+  const documentCount = documents.active.length;
+
+  return (
+    <Card
+      onPress={() => navigation.navigate("Firearm", { firearmId: firearm.id })}
+    >
+      <TitleRow
+        leading={
+          <View style={[styles.tile, layout.centered]}>
+            <FirearmSilhouette
+              type={firearm.type}
+              width={firearm.type === "long" ? 52 : 42}
+            />
+          </View>
+        }
+        title={getFirearmName(t, firearm)}
+        badges={
+          <>
+            <StatusBadge status={status} />
+            {isLocked && (
+              <Badge tone="neutral" icon="lock" label={t("plans.locked")} />
+            )}
+          </>
+        }
+      >
+        {firearm.calibre && `${firearm.calibre} · `}
+        <Text variant="caption" color="textMuted" monospace>
+          {firearm.serial}
+        </Text>
+      </TitleRow>
+      <View style={styles.cardFooter}>
+        <Text
+          variant="caption"
+          color={status === "valid" ? "textMuted" : status}
+          style={styles.shrinking}
+        >
+          {describeEarliestExpiry(t, documents.active[0], today)}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {firearm.source === "club"
+            ? t("firearms.fromClub")
+            : documentCount > 0 &&
+              t("documents.count", { count: documentCount })}
+        </Text>
+      </View>
+    </Card>
+  );
+}

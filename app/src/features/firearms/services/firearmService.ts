@@ -1,0 +1,93 @@
+import type { RecordRepository } from "@/database/recordRepository";
+import type { RecordEdits, RecordWriter } from "@/database/recordWriter";
+import {
+  createAttachmentTombstone,
+  createDocumentTombstone,
+  createFirearmTombstone,
+} from "@/database/tombstones";
+import type { AttachmentFile } from "@/features/attachments/domain/attachment";
+import {
+  createAttachments,
+  createDocument,
+} from "@/features/documents/domain/createDocument";
+import type { DocumentFields } from "@/features/documents/domain/document";
+import type { Platform } from "@/platform/platform";
+
+import type { Firearm, FirearmFields } from "../domain/firearm";
+
+interface Certificate {
+  fields: DocumentFields;
+  files: AttachmentFile[];
+}
+
+interface FirearmInput {
+  /** The firearm being edited. */
+  original?: Firearm;
+  fields: FirearmFields;
+  /** A CRAF to save in the same transaction. */
+  certificate?: Certificate;
+}
+
+export interface FirearmService {
+  /** Resolves to the firearm's id. */
+  saveFirearm(input: FirearmInput): Promise<string>;
+  /** Deletes its documents and their attachments too. */
+  deleteFirearm(firearm: Firearm): Promise<void>;
+}
+
+interface Dependencies {
+  platform: Pick<Platform, "clock" | "cryptography">;
+  recordWriter: RecordWriter;
+  repository: RecordRepository;
+}
+
+export function createFirearmService({
+  platform: { clock, cryptography },
+  recordWriter,
+  repository,
+}: Dependencies): FirearmService {
+  const createId = () => cryptography.randomUUID();
+
+  function createCertificateRecords(
+    firearmId: string,
+    { fields, files }: Certificate,
+  ): RecordEdits {
+    const document = createDocument(createId(), firearmId, fields);
+    return {
+      documents: [document],
+      attachments: createAttachments(document.id, files, createId),
+    };
+  }
+
+  return {
+    async saveFirearm({ original, fields, certificate }) {
+      const firearm = {
+        id: createId(),
+        createdAt: new Date(clock.getEpochMs()).toISOString(),
+        source: "manual" as const,
+        entityId: null,
+        removedByClub: false,
+        deleted: false,
+        ...original,
+        ...fields,
+      };
+      await recordWriter.edit(() => ({
+        firearms: [firearm],
+        ...(certificate && createCertificateRecords(firearm.id, certificate)),
+      }));
+      return firearm.id;
+    },
+    deleteFirearm: (firearm) =>
+      recordWriter.edit(() => {
+        const documents = repository.listDocumentsOf(firearm.id);
+        const attachments = documents.flatMap(({ id }) =>
+          repository.listAttachmentsOf(id),
+        );
+        return {
+          firearms: [createFirearmTombstone(firearm)],
+          documents: documents.map(createDocumentTombstone),
+          attachments: attachments.map(createAttachmentTombstone),
+        };
+      }),
+  };
+}

@@ -1,0 +1,38 @@
+import { createStylesHook } from "@/common/theme/createStylesHook";
+import { radii, spacing } from "@/common/theme/tokens";
+
+export const useLockStyles = createStylesHook(({ colors }) => ({
+  overlay: {
+    position: "absolute",
+    inset: 0,
+    backgroundColor: colors.background,
+  },
+  hidden: { opacity: 0, pointerEvents: "none" },
+  logo: { width: 76, height: 76, padding: 0, borderRadius: radii.summary },
+  pad: {
+    alignItems: "center",
+    justifyContent: "center",
+    paddingBottom: spacing.sm,
+  },
+  heading: { alignItems: "center", gap: 2 },
+  dots: { width: 164, pointerEvents: "none" },
+  dot: {
+    width: 14,
+    height: 14,
+    minHeight: 14,
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.textMuted,
+  },
+  filledDot: { borderColor: colors.primary, backgroundColor: colors.primary },
+  dotText: { display: "none" },
+  keypad: { gap: spacing.md, marginTop: spacing.sm },
+  keyRow: { flexDirection: "row", gap: spacing.xl },
+  digitKey: {
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  digit: { fontWeight: "400" },
+}));

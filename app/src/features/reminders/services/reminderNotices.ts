@@ -1,0 +1,76 @@
+import { toLocalTime } from "@/common/dates/calendarDate";
+import { logFailure } from "@/common/logging";
+import type { CollectionService } from "@/features/firearms/services/collectionService";
+import type { Notice } from "@/features/inbox/domain/notice";
+import type { InboxService } from "@/features/inbox/services/inboxService";
+import type { PreferencesStore } from "@/features/settings/services/preferences";
+import {
+  combineSubscriptions,
+  type Unsubscribe,
+} from "@/platform/subscription";
+
+import {
+  findLatestReminderDate,
+  listReminderSubjects,
+  REMINDER_HOUR,
+} from "../domain/schedule";
+
+interface Dependencies {
+  collection: CollectionService;
+  inbox: InboxService;
+  preferences: PreferencesStore;
+}
+
+/**
+ * Keeps one inbox entry for each document that has had a reminder. Entries come from the schedule,
+ * not from delivered notifications, so they appear without the notification permission too.
+ */
+export function startReminderNotices({
+  collection,
+  inbox,
+  preferences,
+}: Dependencies): Unsubscribe {
+  function listDueNotices(): Notice[] {
+    const current = collection.store.getState();
+    return listReminderSubjects(
+      current,
+      preferences.getState().areRenewalNoticesEnabled,
+    ).flatMap((subject) => {
+      const date = findLatestReminderDate(subject, current.today);
+      if (!date) return [];
+      // A new date is a new id, which makes the entry unread again.
+      const id = `${subject.documentId}:${date}`;
+      const createdAt = toLocalTime(date, REMINDER_HOUR).toISOString();
+      return [
+        {
+          id,
+          target: "document",
+          targetId: subject.documentId,
+          title: "",
+          read: false,
+          createdAt,
+        },
+      ];
+    });
+  }
+
+  function updateNotices(): void {
+    try {
+      const notices = listDueNotices();
+      const dueIds = new Set(notices.map(({ id }) => id));
+      inbox.removeWhere(
+        ({ id, target }) => target === "document" && !dueIds.has(id),
+      );
+      inbox.add(notices);
+    } catch (error) {
+      // This runs inside a commit's listeners, and must not report that commit as failed.
+      logFailure("updateNotices", error);
+    }
+  }
+
+  updateNotices();
+  return combineSubscriptions([
+    collection.store.subscribe(updateNotices),
+    preferences.subscribe(updateNotices),
+  ]);
+}
