@@ -1,5 +1,3 @@
-const path = require("node:path");
-
 const { ios: usageDescriptions } = require("./assets/locales/en.json");
 const { version } = require("./package.json");
 
@@ -28,89 +26,83 @@ function readApiUrl() {
   return apiUrl?.replace(/\/+$/, "");
 }
 
-module.exports = ({ projectRoot }) => {
-  // The entries in dev/ load this file from their own directories.
-  const locateAsset = (name) =>
-    `./${path.relative(projectRoot, path.join(__dirname, "assets", name))}`;
-
-  return {
-    name: "Coldre",
-    slug: "coldre",
-    scheme: "coldre",
-    version,
-    platforms: ["ios", "android"],
-    orientation: "portrait",
-    userInterfaceStyle: "automatic",
-    icon: locateAsset("icon.png"),
-    locales: {
-      en: locateAsset("locales/en.json"),
-      "pt-BR": locateAsset("locales/pt-BR.json"),
+module.exports = {
+  name: "Coldre",
+  slug: "coldre",
+  scheme: "coldre",
+  version,
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  locales: {
+    en: "./assets/locales/en.json",
+    "pt-BR": "./assets/locales/pt-BR.json",
+  },
+  extra: { apiUrl: readApiUrl() },
+  updates: { enabled: false },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
+  },
+  android: {
+    package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
+    allowBackup: false,
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
+    adaptiveIcon: {
+      backgroundImage: "./assets/adaptive-background.png",
+      foregroundImage: "./assets/adaptive-foreground.png",
+      monochromeImage: "./assets/adaptive-foreground.png",
     },
-    extra: { apiUrl: readApiUrl() },
-    updates: { enabled: false },
-    ios: {
-      bundleIdentifier: APPLICATION_ID,
-      buildNumber: String(BUILD_NUMBER),
-    },
-    android: {
-      package: APPLICATION_ID,
-      versionCode: BUILD_NUMBER,
-      allowBackup: false,
-      blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
-      adaptiveIcon: {
-        backgroundImage: locateAsset("adaptive-background.png"),
-        foregroundImage: locateAsset("adaptive-foreground.png"),
-        monochromeImage: locateAsset("adaptive-foreground.png"),
+  },
+  plugins: [
+    "expo-background-task",
+    [
+      "expo-build-properties",
+      {
+        android: {
+          // The notification adapter relies on channels.
+          minSdkVersion: 26,
+          usesCleartextTraffic: false,
+          // react-native-pdf ships its own copy of this library.
+          packagingOptions: { pickFirst: ["**/libc++_shared.so"] },
+        },
       },
-    },
-    plugins: [
-      "expo-background-task",
-      [
-        "expo-build-properties",
-        {
-          android: {
-            // The notification adapter relies on channels.
-            minSdkVersion: 26,
-            usesCleartextTraffic: false,
-            // react-native-pdf ships its own copy of this library.
-            packagingOptions: { pickFirst: ["**/libc++_shared.so"] },
-          },
-        },
-      ],
-      ["expo-dev-client", { addGeneratedScheme: false }],
-      "expo-iap",
-      [
-        "expo-image-picker",
-        {
-          photosPermission: usageDescriptions.NSPhotoLibraryUsageDescription,
-          cameraPermission: false,
-          microphonePermission: false,
-        },
-      ],
-      ["expo-localization", { supportedLocales: ["en", "pt-BR"] }],
-      [
-        "expo-notifications",
-        {
-          icon: locateAsset("notification-icon.png"),
-          color: "#7c3aed",
-          enableRemoteNotifications: false,
-        },
-      ],
-      [
-        "expo-secure-store",
-        { faceIDPermission: usageDescriptions.NSFaceIDUsageDescription },
-      ],
-      [
-        "expo-splash-screen",
-        {
-          image: locateAsset("splash-icon.png"),
-          imageWidth: 112,
-          backgroundColor: "#f8fafc",
-          dark: { backgroundColor: "#0f172a" },
-        },
-      ],
-      ["expo-sqlite", { useSQLCipher: true }],
-      "react-native-quick-crypto",
     ],
-  };
+    ["expo-dev-client", { addGeneratedScheme: false }],
+    "expo-iap",
+    [
+      "expo-image-picker",
+      {
+        photosPermission: usageDescriptions.NSPhotoLibraryUsageDescription,
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    ["expo-localization", { supportedLocales: ["en", "pt-BR"] }],
+    [
+      "expo-notifications",
+      {
+        icon: "./assets/notification-icon.png",
+        color: "#7c3aed",
+        enableRemoteNotifications: false,
+      },
+    ],
+    [
+      "expo-secure-store",
+      { faceIDPermission: usageDescriptions.NSFaceIDUsageDescription },
+    ],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash-icon.png",
+        imageWidth: 112,
+        backgroundColor: "#f8fafc",
+        dark: { backgroundColor: "#0f172a" },
+      },
+    ],
+    ["expo-sqlite", { useSQLCipher: true }],
+    "react-native-quick-crypto",
+  ],
 };
