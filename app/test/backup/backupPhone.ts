@@ -2,20 +2,17 @@ import { randomUUID } from "node:crypto";
 import fs from "node:fs";
 import path from "node:path";
 
-import { openStorage } from "@/app/openStorage";
-import { createRecordRepository } from "@/database/recordRepository";
+import type { Services } from "@/app/createServices";
+import { launchApp } from "@/app/launchApp";
 import { createRecordSet, type RecordSet } from "@/database/records";
-import { createRecordWriter } from "@/database/recordWriter";
 import type { Attachment } from "@/features/attachments/domain/attachment";
-import { createAttachmentStore } from "@/features/attachments/services/attachmentStore";
 import type { Omission } from "@/features/backup/services/backupExporter";
-import { createBackupService } from "@/features/backup/services/backupService";
-import { createChangeQueue } from "@/features/sync/services/changeQueue";
 
 import {
   createFakePlatform,
   type FakePlatform,
 } from "../fakes/createFakePlatform";
+import { PIN } from "../support/phone";
 
 import { createDocument, createFirearm, SAMPLE_INSTANT } from "./sampleRecords";
 
@@ -31,42 +28,24 @@ export const createRequest = (password = PASSWORD) => ({
   onProgress: () => undefined,
 });
 
-export type Phone = Awaited<ReturnType<typeof startPhone>>;
+export type Phone = Services & { platform: FakePlatform };
 
+/** Runs the app's real start-up, then stops its timers; the services stay usable. */
 export async function startPhone(
-  platform: FakePlatform = createFakePlatform(),
-) {
-  const { database, dataKey } = await openStorage(platform);
-  platform.secureStore.values.set("pin", "x");
-  const repository = createRecordRepository(database);
-  const attachmentStore = createAttachmentStore({ ...platform, dataKey });
-  const changeQueue = createChangeQueue(platform);
-  const base = {
-    ...platform,
-    database,
-    repository,
-    attachmentStore,
-    changeQueue,
-  };
-  const recordWriter = createRecordWriter(base);
-  const mediaTransfer = { downloadMissing: () => Promise.resolve() };
-  const backup = createBackupService({ ...base, recordWriter, mediaTransfer });
-  attachmentStore.removeAllExcept(repository.listLocalPaths());
-  backup.start();
-  return {
-    platform,
-    repository,
-    attachmentStore,
-    changeQueue,
-    recordWriter,
-    mediaTransfer,
-    backup,
-  };
+  platform = createFakePlatform(),
+): Promise<Phone> {
+  const launch = await launchApp(platform);
+  launch.stop();
+  if (launch.status !== "ready")
+    throw new Error(`Launch needs recovery: ${launch.cause}`);
+  if (!platform.secureStore.values.has("pin"))
+    await launch.services.pin.setPin(PIN);
+  return { ...launch.services, platform };
 }
 
 /** Stores `content`, and returns an attachment that is not saved yet. */
 export async function createAttachment(
-  phone: Phone,
+  phone: Services,
   content: Uint8Array,
   values?: Partial<Attachment>,
 ): Promise<Attachment> {
@@ -86,7 +65,7 @@ export async function createAttachment(
 }
 
 export function saveRecords(
-  phone: Phone,
+  phone: Services,
   records: Partial<RecordSet>,
 ): Promise<void> {
   return phone.recordWriter.runExclusive((committer) =>
@@ -95,7 +74,7 @@ export function saveRecords(
 }
 
 /** Saves a firearm and its CRAF, with a PDF and a photo whose contents name the serial. */
-export async function saveCollection(phone: Phone, serial: string) {
+export async function saveCollection(phone: Services, serial: string) {
   const firearm = createFirearm({ serial });
   const document = createDocument({ kind: "craf", firearmId: firearm.id });
   const documentId = document.id;
@@ -166,7 +145,7 @@ export const listStoredFiles = (phone: Phone): string[] =>
   phone.platform.fileStore.listTree("file:///documents");
 
 /** The live records, with each attachment's decrypted content in place of its `localPath`. */
-export async function readCollection(phone: Phone) {
+export async function readCollection(phone: Services) {
   const records = phone.repository.listLive();
   const attachments = [];
   for (const { localPath, ...attachment } of records.attachments) {

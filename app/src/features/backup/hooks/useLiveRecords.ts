@@ -1,12 +1,9 @@
 import { useMemo } from "react";
-import { useStore } from "zustand";
 
-import { useServices } from "@/app/ServicesContext";
 import type { RecordSet } from "@/database/records";
+import { useRepositorySnapshot } from "@/features/attachments/hooks/useAttachments";
 
 export function useLiveRecords(): RecordSet {
-  const { recordWriter, repository } = useServices();
-  const state = useStore(recordWriter.store);
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- each commit invalidates the query
-  return useMemo(() => repository.listLive(), [repository, state]);
+  const snapshot = useRepositorySnapshot();
+  return useMemo(() => snapshot.repository.listLive(), [snapshot]);
 }

@@ -35,7 +35,7 @@ export function createBackupService(dependencies: Dependencies): BackupService {
     history,
     start() {
       exporter.removeTemporaryFiles();
-      return () => exporter.removeTemporaryFiles();
+      return () => undefined;
     },
   };
 }
