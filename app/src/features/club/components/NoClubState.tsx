@@ -9,7 +9,7 @@ import { EmptyState } from "@/common/components/EmptyState";
 export function NoClubState(): ReactNode {
   const { t } = useTranslation();
   const { account, club } = useServices();
-  const email = useStore(account.store, ({ user }) => user?.email);
+  const email = useStore(account.store, ({ user }) => user?.email ?? "");
   return (
     <EmptyState
       icon="account-search-outline"

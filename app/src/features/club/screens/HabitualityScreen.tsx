@@ -1,8 +1,7 @@
-import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { RootStackParamList } from "@/app/routes";
+import type { ScreenProps } from "@/app/routes";
 import { Screen } from "@/common/components/Screen";
 
 import { FeedPlaceholder } from "../components/FeedPlaceholder";
@@ -14,7 +13,7 @@ import { useFreshFeed } from "../hooks/useFreshFeed";
 export function HabitualityScreen({
   navigation,
   route,
-}: NativeStackScreenProps<RootStackParamList, "Habituality">): ReactNode {
+}: ScreenProps<"Habituality">): ReactNode {
   const { t } = useTranslation();
   const state = useFreshFeed();
   const entityId = route.params?.entityId;

@@ -1,8 +1,8 @@
-import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Divider } from "react-native-paper";
 
+import type { ScreenProps } from "@/app/routes";
 import { Screen } from "@/common/components/Screen";
 import { ScrollContent } from "@/common/components/ScrollContent";
 import { Text } from "@/common/components/Text";
@@ -55,9 +55,7 @@ function Article({ state, itemId }: ArticleProps): ReactNode {
   );
 }
 
-export function NewsScreen({
-  route,
-}: StaticScreenProps<{ itemId: string }>): ReactNode {
+export function NewsScreen({ route }: ScreenProps<"News">): ReactNode {
   const { itemId } = route.params;
   const state = useFreshFeed();
   useMarkRead("news", itemId);
