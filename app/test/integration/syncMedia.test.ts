@@ -159,8 +159,9 @@ describe("an upload", () => {
 
   it("that the server refuses does not hold up the next file", async () => {
     const phone = await TestPhone.createPremium();
-    await phone.addDocument({ pdf: Buffer.from("not a PDF") });
-    const documentId = await phone.addDocument({ pdf: PDF });
+    await phone.addDocument({ pdf: PDF });
+    const documentId = await phone.addDocument({ pdf: createPdf("next") });
+    phone.network.intercept(`PUT /media/${SHA256}`, respondWith(415));
 
     await phone.sync();
 

@@ -1,3 +1,5 @@
+import dayjs from "dayjs";
+
 import { respondWith } from "../support/server/NetworkProxy";
 import {
   closePhones,
@@ -98,6 +100,26 @@ describe("a running app", () => {
     await second.services.sync.syncNow();
 
     expect(second.records.firearms).toEqual([]);
+  });
+});
+
+describe("a document that arrives by sync", () => {
+  it("makes the phone ask for permission and schedule its reminders", async () => {
+    const [first, second] = await createPhonePair();
+    const { notifications } = second.platform;
+    notifications.permission = "undetermined";
+    await startPhone(second);
+    second.services.lock.unlock();
+
+    await first.addDocument({
+      expiryDate: dayjs().add(10, "day").format("YYYY-MM-DD"),
+    });
+    await first.sync();
+
+    await waitUntil(
+      async () => (await notifications.listScheduledIds()).length >= 10,
+    );
+    expect(notifications.permission).toBe("granted");
   });
 });
 

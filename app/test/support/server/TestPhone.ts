@@ -1,46 +1,33 @@
 import { createHash } from "node:crypto";
 
+import { createServices, type Services } from "@/app/createServices";
 import { openStorage } from "@/app/openStorage";
-import { createRecordWriter } from "@/database/recordWriter";
+import { createI18n } from "@/common/i18n/createI18n";
 import type { Attachment } from "@/features/attachments/domain/attachment";
-import { createAttachmentStore } from "@/features/attachments/services/attachmentStore";
-import { createBackupService } from "@/features/backup/services/backupService";
-import { createAttachments, createDocument } from "@/features/documents/domain/createDocument";
 import type { DocumentFields } from "@/features/documents/domain/document";
-import { createDocumentService } from "@/features/documents/services/documentService";
 import type { FirearmFields } from "@/features/firearms/domain/firearm";
-import { createFirearmService } from "@/features/firearms/services/firearmService";
-import { loadPlanService } from "@/features/plans/services/planService";
-import { createChangeQueue } from "@/features/sync/services/changeQueue";
-import { createOnlineServices } from "@/features/sync/services/createOnlineServices";
+import { loadPreferences } from "@/features/settings/services/preferences";
 
 import { createFakePlatform, type FakePlatform } from "../../fakes/createFakePlatform";
+import { addDocument, addFirearm, PIN } from "../phone";
 
 import { NetworkProxy } from "./NetworkProxy";
 import { createEmail, signIn } from "./testServer";
 
 const BACKUP_PASSWORD = "secret123";
 
-const FIREARM: FirearmFields = { type: "pistol", make: "Taurus", model: "G3", calibre: "9x19mm", serial: "AB123", registrationNo: "" };
-const DOCUMENT: DocumentFields = { kind: "transit", number: "", issueDate: null, expiryDate: null, notes: "" };
+interface DocumentSeed extends Partial<DocumentFields> {
+  firearmId?: string;
+  pdf?: Uint8Array;
+}
 
-/** The part of the app that reads and writes records, with nothing started. */
-async function createRecordServices(platform: FakePlatform) {
-  const storage = await openStorage(platform);
-  const base = { ...platform, ...storage, platform };
-  const attachmentStore = createAttachmentStore(base);
-  const changeQueue = createChangeQueue(platform);
-  const recordWriter = createRecordWriter({ ...base, attachmentStore, changeQueue });
-  const plans = await loadPlanService({ platform, lock: { runExternalActivity: (task) => task() } });
-  const local = { ...base, attachmentStore, changeQueue, recordWriter, plans };
-  const online = createOnlineServices(local);
-  return {
-    ...local,
-    ...online,
-    backup: createBackupService({ ...local, ...online }),
-    documents: createDocumentService(local),
-    firearms: createFirearmService(local),
-  };
+async function createStoppedServices(platform: FakePlatform): Promise<Services> {
+  return createServices({
+    platform,
+    storage: await openStorage(platform),
+    i18n: createI18n("en"),
+    preferences: await loadPreferences(platform.keyValueStore),
+  });
 }
 
 export function createPdf(text: string): Uint8Array {
@@ -71,15 +58,14 @@ export class TestPhone {
   private constructor(
     readonly platform: FakePlatform,
     readonly network: NetworkProxy,
-    public services: Awaited<ReturnType<typeof createRecordServices>>,
+    public services: Services,
   ) {}
 
   static async create(): Promise<TestPhone> {
     const platform = createFakePlatform();
     const network = await NetworkProxy.start();
     platform.apiUrl = network.url;
-    const phone = new TestPhone(platform, network, await createRecordServices(platform));
-    await platform.secureStore.set("pin", "unused");
+    const phone = new TestPhone(platform, network, await createStoppedServices(platform));
     openPhones.add(phone);
     return phone;
   }
@@ -123,7 +109,9 @@ export class TestPhone {
 
   async restart(): Promise<void> {
     this.stop();
-    this.services = await createRecordServices(this.platform);
+    // Storage with records does not open without a PIN.
+    if (!(await this.platform.secureStore.get("pin"))) await this.services.pin.setPin(PIN);
+    this.services = await createStoppedServices(this.platform);
   }
 
   close(): void {
@@ -155,7 +143,7 @@ export class TestPhone {
   }
 
   addFirearm(fields?: Partial<FirearmFields>): Promise<string> {
-    return this.services.firearms.saveFirearm({ fields: { ...FIREARM, ...fields } });
+    return addFirearm(this.services, fields);
   }
 
   async editFirearm(id: string, fields: Partial<FirearmFields>): Promise<void> {
@@ -167,15 +155,9 @@ export class TestPhone {
     return this.services.firearms.deleteFirearm(this.getFirearm(id));
   }
 
-  async addDocument({ firearmId = null, pdf, ...fields }: Partial<DocumentFields> & { firearmId?: string | null; pdf?: Uint8Array } = {}): Promise<string> {
-    const createId = () => this.platform.cryptography.randomUUID();
-    const document = createDocument(createId(), firearmId, { ...DOCUMENT, ...fields });
-    const files = pdf ? [await this.importPdf(pdf)] : [];
-    await this.services.recordWriter.edit(() => ({
-      documents: [document],
-      attachments: createAttachments(document.id, files, createId),
-    }));
-    return document.id;
+  addDocument({ pdf, ...fields }: DocumentSeed = {}): Promise<string> {
+    const files = pdf ? [{ name: "permit.pdf", bytes: pdf }] : [];
+    return addDocument(this.services, { ...fields, files });
   }
 
   editDocument(id: string, fields: Partial<DocumentFields>): Promise<void> {
@@ -212,11 +194,6 @@ export class TestPhone {
     this.platform.fileStore.writeFile(uri, bytes);
     const staged = await this.services.backup.stageRestore({ uri, password: BACKUP_PASSWORD, ...createTaskControl() });
     await staged.commit().finally(() => staged.dispose());
-  }
-
-  private async importPdf(bytes: Uint8Array) {
-    const stored = await this.services.attachmentStore.importStream((sink) => sink.write(bytes));
-    return { ...stored, name: "permit.pdf", mime: "pdf" as const, remoteKey: null };
   }
 }
 

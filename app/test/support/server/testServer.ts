@@ -5,7 +5,7 @@ import type { AccountService } from "@/features/account/services/accountService"
 
 /** The real Flask server, on a temporary PostgreSQL database that the whole run shares. */
 export async function getServerUrl(): Promise<string> {
-  const launcherUrl = process.env.TEST_SERVER_LAUNCHER_URL ?? "";
+  const launcherUrl = String(process.env.TEST_SERVER_LAUNCHER_URL);
   const { status, data } = await axios.get<{ url: string } | string>(
     launcherUrl,
     { validateStatus: null },

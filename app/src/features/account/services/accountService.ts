@@ -45,6 +45,7 @@ export interface AccountSwitch {
   /** The records and files that exist only on this phone. */
   unsyncedCount: number;
   complete(choice: SwitchChoice): Promise<void>;
+  /** Revokes the tokens, unless the switch was completed. */
   cancel(): void;
 }
 
@@ -170,7 +171,9 @@ export function createAccountService({
       email,
       unsyncedCount: await countUnsynced(),
       complete: (choice) => switchOwner(session, choice),
-      cancel: () => revokeSession(session),
+      cancel() {
+        if (store.getState().user !== session.user) revokeSession(session);
+      },
     };
   }
 
