@@ -37,6 +37,10 @@ test("infers the kind from the number's label when the title is illegible", () =
   );
 });
 
+test("recognizes a CR without a title by its authorized activities", () => {
+  expect(extractFromLayout(`ATIVIDADES AUTORIZADAS${BODY}`)?.kind).toBe("cr");
+});
+
 test("ignores another document appended to the PDF", () => {
   const fields = extractFromLayout(
     `# GUIA DE TRÁFEGO${BODY}`,

@@ -3,6 +3,7 @@ import { createPhraseIndex, findPhrases } from "../text/phrases";
 import { readIdentifier } from "../values/identifiers";
 import { findKnownMake, findProducts, isFirearm } from "../values/products";
 import {
+  CR_TERM,
   DOCUMENT_PROFILES,
   type DocumentProfile,
   type DocumentType,
@@ -62,9 +63,12 @@ export function inferUntitledProfile(pages: ParsedPage[]): DocumentProfile {
         readIdentifier(text),
     )
     .map(({ label }) => label.subject);
-  const type = TYPES_BY_NUMBER_LABEL.find((candidate) =>
-    subjects.includes(candidate),
+  const isCr = pages.some(({ page }) =>
+    page.some(({ folded }) => folded.startsWith(CR_TERM)),
   );
+  const type = isCr
+    ? "cr"
+    : TYPES_BY_NUMBER_LABEL.find((candidate) => subjects.includes(candidate));
   return type ? DOCUMENT_PROFILES[type] : UNKNOWN_PROFILE;
 }
 

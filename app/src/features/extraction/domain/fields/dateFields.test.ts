@@ -42,6 +42,7 @@ describe("expiry date", () => {
     "Válido a partir de 19/03/2029",
     "Validade: 31/02/2029",
     "Validade: 03/2029",
+    "Validade: 19/03/20Z9",
     "Validade: 19/03/2026 a 1?/0#/2029",
     "Validade do CR: 19/03/2029",
     "Validade do exame médico: 19/03/2029",
@@ -107,6 +108,8 @@ describe("issue date", () => {
   test.each([
     "Data da Expedição: 01/03/2026",
     "EMISSAO 01/03/26",
+    "Emissão: 1º/03/2026",
+    "Data da NF: 05/02/2026\n1 de março de 2026",
     "Emitido pela Polícia Federal em 1º de março de 2026.",
     "Expedido em Brasília/DF, 1 de março de 2026.",
     "Documento assinado eletronicamente por Ana Exemplo, Delegada, em 01/03/2026, às 10:15.",
@@ -120,6 +123,7 @@ describe("issue date", () => {
     "Validade: 05/03/2026 a 05/04/2026\nVila Exemplo/SP, 01/03/2026",
     "Valid from 1 March 2026 to 5 April 2026",
     "Início da validade: 01/03/2026",
+    "Finalidade      Aquisição e registro de arma de fogo\nData do exame   01/03/2026",
     "RG: 1234567      Data de expedição: 05/05/2005\nEmissão: 01/03/2026",
     "Data de expedição: 01/03/2026\nNota fiscal nº 123, emitida em 05/02/2026",
   ])("is read from %j", (text) => {
@@ -130,6 +134,7 @@ describe("issue date", () => {
     "Data de nascimento: 01/03/1980",
     "Local e data de nascimento\nVila Exemplo/SP, 01/03/1980",
     "Impresso em 01/03/2026 10:15",
+    "Data de ingresso\n1 de março de 2026",
     "Data da NF: 01/03/2026",
     "Data de emissão do CR: 01/03/2026",
     "RG nº 1234567, expedido em 01/03/2006",

@@ -1,7 +1,7 @@
 import { type CalendarDate, countDays } from "@/common/dates/calendarDate";
 
 import type { Pair } from "../pairing/pair";
-import { isDateField } from "../text/labels";
+
 import type { Cell, Page } from "../text/page";
 import { createPhraseIndex, findPhrases } from "../text/phrases";
 import { type DateOrder, inferDateOrder } from "../values/dates";
@@ -12,7 +12,7 @@ import {
   readValidity,
 } from "../values/periods";
 import { ENGLISH_TERMS } from "../vocabulary/documents";
-import { ISSUE_RANKS } from "../vocabulary/labels";
+import { isDateField, ISSUE_RANKS } from "../vocabulary/labels";
 
 import { type Candidate, chooseValue } from "./candidates";
 import { findDateline } from "./dateline";

@@ -131,6 +131,7 @@ test.each([
   ],
   ["FORNECEDOR\nNº Registro SIGMA: 70434", { registrationNo: null }],
   ["Loja: Comercial Exemplo      SIGMA: 70434", { registrationNo: null }],
+  ["CNPJ: 10.948.329/0001-44      SIGMA: 70434", { registrationNo: null }],
   ["Nº SIGMA do fornecedor: 70434", { registrationNo: null }],
   ["NÚMERO      SÉRIE\n25861       001", { serial: null }],
 ])("reads %j", (body, expected) => {

@@ -1,15 +1,15 @@
-import { getRow } from "../layout/neighbors";
 import { getTextsToRight } from "../pairing/adjacent";
 import { cutAtSentenceEnd, getInlineText } from "../pairing/inline";
 import type { Pair } from "../pairing/pair";
-import { findTables, type TableRecord } from "../pairing/tables";
-import { isFirearmField, isListMarker } from "../text/labels";
+import { findTableRecords, type TableRecord } from "../pairing/tables";
+import type { Label } from "../text/labels";
 import type { Cell, Page } from "../text/page";
 import { type FirearmValues, readDescription } from "../values/descriptions";
-import { findProducts, isFirearm, readProduct } from "../values/products";
+import { findProducts, isFirearm } from "../values/products";
 import { readFirearmValues } from "../values/readValue";
+import { isFirearmField } from "../vocabulary/labels";
 
-import { findAntecedent } from "./ownership";
+import { selectFirearmPairs } from "./firearmPairs";
 import type { ParsedPage } from "./parsedDocument";
 
 /** Values that a page gives for a firearm. */
@@ -20,195 +20,104 @@ export interface Mention {
 
 const UNLABELLED_RANK = 2;
 const MAX_DESCRIPTION_LENGTH = 160;
+const BARE_SERIAL = /^[A-Z\d -]{6,12}$/;
+const CHECKBOX_START = /[([☐]/;
 
 export function findFirearmMentions({ page, pairs }: ParsedPage): Mention[] {
-  const tables = findTables(page);
-  const records = tables.flatMap((table) => table.records);
+  const records = findTableRecords(page);
   const tableLabels = new Set(
     records.flatMap(({ texts }) => [...texts.keys()]),
   );
   const excludedCells = new Set(
-    records.filter(isSupplyRecord).flatMap(({ cells }) => cells),
+    records
+      .filter((record) => !isFirearmRecord(record))
+      .flatMap(({ cells }) => cells),
   );
   const freePairs = pairs.filter(
     ({ label, cell }) => !tableLabels.has(label) && !excludedCells.has(cell),
   );
   return [
-    ...records.filter((record) => !isSupplyRecord(record)).flatMap(readRecord),
-    ...readPairs(page, freePairs),
+    ...records.filter(isFirearmRecord).flatMap(readRecord),
+    ...selectFirearmPairs(page, freePairs).flatMap((pair) =>
+      readPair(page, pair),
+    ),
     ...page
       .filter((cell) => !excludedCells.has(cell))
       .flatMap(readDescriptions),
   ];
 }
 
-/** Whether a table's row lists ammunition or an accessory. */
-function isSupplyRecord({ cells }: TableRecord): boolean {
+/** False for a row of ammunition, of an accessory, or of a supplier with its SIGMA number. */
+function isFirearmRecord({ cells, texts }: TableRecord): boolean {
   const [product] = cells.flatMap(({ words }) => findProducts(words));
-  return product
-    ? !isFirearm(product.meaning)
-    : cells[0]?.section === "otherProduct";
-}
-
-function readRecord({ texts, cells }: TableRecord): Mention[] {
-  const isThirdParty = cells[0]?.section === "thirdParty";
-  return [...texts]
-    .filter(
-      ([label]) =>
-        !label.subject &&
-        !(isThirdParty && label.field === "registrationNo" && texts.size === 1),
-    )
-    .map(([label, text]) => ({
-      values: readFirearmValues(label, text, false),
-      rank:
-        label.field === "description" && !label.parts
-          ? UNLABELLED_RANK
-          : label.rank,
-    }));
-}
-
-function readPairs(page: Page, pairs: Pair[]): Mention[] {
-  const mentions: Mention[] = [];
-  let supplyCell: Cell | undefined;
-  let hasFirearmInSection = false;
-  let section = pairs[0]?.cell.section;
-  for (const pair of pairs) {
-    const { label, cell, text, isProse } = pair;
-    if (!isFirearmField(label.field) && label.field !== "description") continue;
-    if (cell.section !== section)
-      [section, supplyCell, hasFirearmInSection] = [
-        cell.section,
-        undefined,
-        false,
-      ];
-
-    const product = label.field === "firearmType" ? readProduct(text) : null;
-    if (product) supplyCell = isFirearm(product) ? undefined : cell;
-    const isIdentifier =
-      label.field === "serial" || label.field === "registrationNo";
-    hasFirearmInSection ||=
-      label.field === "serial" || (product !== null && isFirearm(product));
-    const isSupply =
-      supplyCell !== undefined ||
-      (section === "otherProduct" && !hasFirearmInSection);
-    if (!isIdentifier && (isSupply || followsSupply(page, pair))) continue;
-    if (
-      label.field === "registrationNo" &&
-      isForeignRegistration(page, pair, hasFirearmInSection)
-    )
-      continue;
-
-    const rank =
-      label.field === "description" && !label.parts
-        ? UNLABELLED_RANK
-        : label.rank;
-    mentions.push({ values: readFirearmValues(label, text, isProse), rank });
-    if (label.field === "serial" && label.isStandalone)
-      mentions.push(...readFurtherColumns(page, pair));
-  }
-  return mentions;
-}
-
-/** Whether ammunition, and not a firearm, is the last product named before the label. */
-function followsSupply(page: Page, { cell, label }: Pair): boolean {
-  const inCell = findProducts(cell.words).filter(
-    ({ start }) => start < label.start,
-  );
-  const last = inCell.findLast(
-    ({ meaning, start }) =>
-      meaning !== "accessory" || isListMarker(cell.folded.slice(0, start)),
-  );
-  if (last) {
-    const gap = cell.text.slice(last.end, label.start);
-    return (
-      !isFirearm(last.meaning) &&
-      cutAtSentenceEnd(gap) === gap &&
-      !/\barma\b/i.test(gap)
-    );
-  }
-  if (/^ d[aeo]s? muni/.test(cell.folded.slice(label.end))) return true;
-  const [first] = getRow(page, cell);
-  const product =
-    first && first !== cell ? findProducts(first.words)[0] : undefined;
-  return product?.wordIndex === 0 && !isFirearm(product.meaning);
-}
-
-/** Shops and clubs have SIGMA numbers too. */
-function isForeignRegistration(
-  page: Page,
-  { label, cell }: Pair,
-  hasFirearmInSection: boolean,
-): boolean {
-  if (label.subject) return label.subject !== "craf";
-  if (findAntecedent(cell, label) === "thirdParty") return true;
-  const previousLabels = getRow(page, cell).flatMap((other) =>
-    other.left > cell.left
-      ? []
-      : other.labels
-          .filter(({ start }) => other !== cell || start < label.start)
-          .map((found) => ({ found, other })),
-  );
-  const last = previousLabels.findLast(
-    ({ found }) => found.field !== "number" || found.subject === "thirdParty",
-  );
-  if (
-    last &&
-    (last.found.subject === "thirdParty" ||
-      last.other.folded.startsWith("cnpj", last.found.start))
-  )
-    return true;
+  if (product) return isFirearm(product.meaning);
+  const section = cells[0]?.section;
   return (
-    (cell.section === "thirdParty" || cell.section === "examiner") &&
-    !hasFirearmInSection
+    section !== "otherProduct" &&
+    !(section === "thirdParty" && texts.size === 1)
   );
 }
 
-/** A table with its labels on the left has a column for each firearm. */
-function readFurtherColumns(
-  page: Page,
-  { label, cell, text }: Pair,
-): Mention[] {
-  const [first, ...others] = getTextsToRight(page, cell);
-  if (first !== text) return [];
-  return others
-    .filter((other) => /^[A-Z\d -]{6,12}$/.test(other))
-    .map((other) => ({
-      values: readFirearmValues(label, other, false),
-      rank: label.rank,
-    }));
+function readRecord({ texts }: TableRecord): Mention[] {
+  return [...texts]
+    .filter(([label]) => !label.subject)
+    .map(([label, text]) => toMention(label, text, false));
+}
+
+function readPair(page: Page, { label, cell, text, isProse }: Pair): Mention[] {
+  // A table with its labels on the left has a column for each firearm.
+  const [first, ...others] =
+    label.field === "serial" && label.isStandalone
+      ? getTextsToRight(page, cell)
+      : [];
+  const furtherSerials =
+    first === text ? others.filter((other) => BARE_SERIAL.test(other)) : [];
+  return [text, ...furtherSerials].map((value) =>
+    toMention(label, value, isProse),
+  );
+}
+
+function toMention(label: Label, text: string, isProse: boolean): Mention {
+  const isUnlabelled = label.field === "description" && !label.parts;
+  return {
+    values: readFirearmValues(label, text, isProse),
+    rank: isUnlabelled ? UNLABELLED_RANK : label.rank,
+  };
 }
 
 /** "Pistola Taurus G2C 9mm", or the bare "pistola" of "uma pistola, marca ...". */
 function readDescriptions(cell: Cell): Mention[] {
   const products = findProducts(cell.words);
-  return products.flatMap(({ meaning, start }, index) => {
+  // A cell that holds only the species has lost its label, or is the firearm's heading.
+  const isOnlySpecies =
+    cell.words.length === products.length && !CHECKBOX_START.test(cell.text);
+  return products.flatMap(({ meaning, start }) => {
     if (!isFirearm(meaning)) return [];
-    const nextStart = products.find(
-      (other, otherIndex) => otherIndex > index && other.meaning !== meaning,
-    )?.start;
-    const clause = cutAtSentenceEnd(
-      cell.text.slice(
-        start,
-        Math.min(nextStart ?? Infinity, start + MAX_DESCRIPTION_LENGTH),
-      ),
+    const next = products.find(
+      (other) => other.start > start && other.meaning !== meaning,
     );
-    const labelIndex = cell.labels.findIndex(
-      (label) =>
-        label.start > start &&
-        label.start < start + clause.length &&
-        (label.field !== "number" || label.hasNumberWord),
+    const end = Math.min(
+      next?.start ?? Infinity,
+      start + MAX_DESCRIPTION_LENGTH,
     );
-    const label = cell.labels[labelIndex];
+    const clause = cutAtSentenceEnd(cell.text.slice(start, end));
     const values = readDescription(clause);
-    const hasLabelledValue =
-      label &&
-      isFirearmField(label.field) &&
-      getInlineText(cell, labelIndex) !== "";
-    // A cell that holds only the species has lost its label, or is the firearm's heading.
-    const isWholeCell =
-      cell.words.length === products.length && !/[(\[☐]/.test(cell.text);
-    return isWholeCell || hasLabelledValue || values.make || values.calibre
+    const isSpecific =
+      values.make ??
+      values.calibre ??
+      hasLabelledValue(cell, start, start + clause.length);
+    return isOnlySpecies || isSpecific
       ? [{ values, rank: UNLABELLED_RANK }]
       : [];
   });
+}
+
+function hasLabelledValue(cell: Cell, start: number, end: number): boolean {
+  return cell.labels.some(
+    (label) =>
+      label.start > start &&
+      label.start < end &&
+      isFirearmField(label.field) &&
+      getInlineText(cell, label) !== "",
+  );
 }

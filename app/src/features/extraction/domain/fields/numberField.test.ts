@@ -37,7 +37,7 @@ test.each([
   ["# DANFE\nNº 000.025.861      SÉRIE 1\nArma de fogo", "000.025.861"],
   ["# DECLARAÇÃO DE FILIAÇÃO Nº 094/2026\nClube de Tiro Exemplo", "094/2026"],
   ["# LAUDO TÉCNICO DE ARMA Nº 1204", "1204"],
-  ["# CERTIFICADO DE REGISTRO\nNº CR: 000.903.1 18-52", "000.903.1 18-52"],
+  ["# CERTIFICADO DE REGISTRO\nNº CR: 000.903.1 18-52", "000.903.118-52"],
   ["# Firearms Licence\nLicence number      FL-20931", "FL-20931"],
 ])("reads the number of %j", (layout, expected) => {
   expect(extractFromLayout(layout)?.number).toBe(expected);

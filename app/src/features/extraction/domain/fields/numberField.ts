@@ -5,32 +5,39 @@ import { NUMBER_KEY } from "../text/words";
 import { readIdentifier, SINARM_NUMBER } from "../values/identifiers";
 
 import { type Candidate, chooseValue } from "./candidates";
-import { findSubjectToLeft, isInForeignSection } from "./ownership";
+import {
+  findAntecedent,
+  findSubjectToLeft,
+  isInForeignSection,
+} from "./ownership";
 import type { ParsedDocument } from "./parsedDocument";
 
+// A label with one of the document's own nouns ranks by that noun's index, from 0.
 const TITLE_RANK = -1;
 const BARE_NUMBER_RANK = 10;
+const SIGMA_RANK = 40;
 /** A number quoted in a sentence may be that of an earlier document of the same kind. */
 const IN_SENTENCE_PENALTY = 20;
+/** An empty label outranks the next source, but not a number of its own rank. */
 const EMPTY_LABEL_PENALTY = 0.5;
-const SIGMA_RANK = 40;
+
+const SIGMA_NUMBER = /^[\d.]+$/;
+const YEAR = /^20\d\d$/;
+const ENDS_WITH_REGISTERED = /registrad[oa](?:\(a\))? (?:[a-z]+ ){0,4}$/;
 
 export function extractNumber(
   document: ParsedDocument,
   registrationNo: string | null,
 ): string | null {
   const candidates = document.pages.flatMap(({ page, pairs }) =>
-    pairs.flatMap((pair) => toCandidate(document, page, pair) ?? []),
+    pairs.flatMap(
+      (pair) => toCandidate(pair, getRank(document, page, pair)) ?? [],
+    ),
   );
-
   const titleNumber = readTitleNumber(document);
   if (titleNumber) candidates.push({ value: titleNumber, rank: TITLE_RANK });
   // The Army's CRAF has no number of its own, and goes by the firearm's SIGMA number.
-  if (
-    document.kind === "craf" &&
-    registrationNo &&
-    /^[\d.]+$/.test(registrationNo)
-  ) {
+  if (document.kind === "craf" && SIGMA_NUMBER.test(registrationNo ?? "")) {
     candidates.push({ value: registrationNo, rank: SIGMA_RANK });
   }
   return chooseValue(candidates);
@@ -47,89 +54,94 @@ function readTitleNumber({
     ({ key, start }) => key === NUMBER_KEY && start >= end,
   );
   if (!numberWord) {
-    const identifier = readIdentifier(cell.text.slice(end));
-    return identifier &&
-      /\d{3}/.test(identifier) &&
-      !/^20\d\d$/.test(identifier)
+    const identifier = readIdentifier(cell.text.slice(end)) ?? "";
+    return hasThreeDigits(identifier) && !YEAR.test(identifier)
       ? identifier
       : null;
   }
   const label = cell.labels.find(
     (candidate) => candidate.end >= numberWord.end,
   );
-  const isOtherSubject =
+  if (
     label?.subject &&
     label.start >= end &&
-    !ownSubjects.includes(label.subject);
-  return isOtherSubject
-    ? null
-    : readIdentifier(cell.text.slice(numberWord.end));
+    !ownSubjects.includes(label.subject)
+  )
+    return null;
+  return readIdentifier(cell.text.slice(numberWord.end));
 }
 
 function toCandidate(
-  document: ParsedDocument,
-  page: Page,
-  pair: Pair,
+  { label, text }: Pair,
+  rank: number | undefined,
 ): Candidate | undefined {
-  const { label, cell, text } = pair;
-  // On a licence, which lists no firearm, "Registration No." is the licence's own.
-  const isLicenceNumber =
-    document.kind === "cr" &&
-    label.field === "registrationNo" &&
-    cell.folded.startsWith("regist", label.start);
-  if (label.field !== "number" && !isLicenceNumber) return undefined;
-  const rank = getRank(document, page, pair);
   if (rank === undefined) return undefined;
-
+  const { subject, hasNumberWord, hasColon, isStandalone } = label;
   const value = readIdentifier(text);
   if (!value) {
-    const isEmptyField =
-      label.hasNumberWord &&
-      label.subject &&
-      (label.hasColon || label.isStandalone);
-    return isEmptyField
+    const isFormField = subject && hasNumberWord && (hasColon || isStandalone);
+    return isFormField
       ? { value: null, rank: rank + EMPTY_LABEL_PENALTY }
       : undefined;
   }
-  const isMarked = label.hasNumberWord || label.hasColon;
-  if (SINARM_NUMBER.test(value) || (!isMarked && !/\d{3}/.test(value)))
-    return undefined;
-  if (!label.subject && label.isStandalone && value.length < 3)
+  // A short number after a bare noun or under a bare "Nº" counts pages or rows.
+  const mayBeCounter = subject ? !hasNumberWord && !hasColon : isStandalone;
+  if (SINARM_NUMBER.test(value) || (mayBeCounter && !hasThreeDigits(value)))
     return undefined;
   return { value, rank };
 }
 
+/** Undefined unless the label can introduce the document's own number. */
 function getRank(
   document: ParsedDocument,
   page: Page,
-  { label, cell }: Pair,
+  pair: Pair,
 ): number | undefined {
-  const { ownSubjects } = document;
-  const subjectIndex = label.subject
-    ? ownSubjects.indexOf(label.subject)
-    : BARE_NUMBER_RANK;
-
-  if (subjectIndex < 0) return undefined;
-
-  const isSpecific = subjectIndex === 0;
-  if (!isSpecific && isInForeignSection(document, cell)) return undefined;
-  const startsCell = isListMarker(cell.folded.slice(0, label.start));
-  if (label.subject)
-    return startsCell || label.hasColon
-      ? subjectIndex
-      : subjectIndex + IN_SENTENCE_PENALTY;
-  if (cell.folded.startsWith("sob", label.start)) {
-    const previous = cell.labels[cell.labels.indexOf(label) - 1];
-    const isRegistered = /registrad[oa](?:\(a\))? (?:[a-z]+ ){0,4}$/.test(
-      cell.folded.slice(0, label.start),
-    );
-    return isRegistered && (!previous || label.start - previous.end > 12)
-      ? BARE_NUMBER_RANK + IN_SENTENCE_PENALTY
+  const { label, cell } = pair;
+  if (label.field === "registrationNo") {
+    // On a licence, which lists no firearm, "Registration No." is the licence's own.
+    return document.kind === "cr" &&
+      cell.folded.startsWith("regist", label.start)
+      ? BARE_NUMBER_RANK
       : undefined;
   }
+  if (label.field !== "number") return undefined;
+  if (!label.subject) return getBareNumberRank(document, page, pair);
+
+  const rank = document.ownSubjects.indexOf(label.subject);
+  if (rank < 0 || (rank > 0 && isInForeignSection(document, cell)))
+    return undefined;
+  return startsCell(pair) || label.hasColon ? rank : rank + IN_SENTENCE_PENALTY;
+}
+
+/** "Nº" with no noun also numbers houses, laws and members. */
+function getBareNumberRank(
+  document: ParsedDocument,
+  page: Page,
+  pair: Pair,
+): number | undefined {
+  const { label, cell } = pair;
+  if (isInForeignSection(document, cell)) return undefined;
+  if (ENDS_WITH_REGISTERED.test(cell.folded.slice(0, label.start))) {
+    return findAntecedent(cell, label) === "thirdParty"
+      ? undefined
+      : BARE_NUMBER_RANK + IN_SENTENCE_PENALTY;
+  }
   const neighbor = findSubjectToLeft(page, cell);
-  const isOwn =
-    cell.section !== "holder" &&
-    (!neighbor || neighbor === "thirdParty" || ownSubjects.includes(neighbor));
-  return startsCell && isOwn ? BARE_NUMBER_RANK : undefined;
+  // A letterhead with the issuer's name often shares the row.
+  const isUnclaimed =
+    !neighbor ||
+    neighbor === "thirdParty" ||
+    document.ownSubjects.includes(neighbor);
+  return startsCell(pair) && isUnclaimed && cell.section !== "holder"
+    ? BARE_NUMBER_RANK
+    : undefined;
+}
+
+function startsCell({ cell, label }: Pair): boolean {
+  return isListMarker(cell.folded.slice(0, label.start));
+}
+
+function hasThreeDigits(identifier: string): boolean {
+  return /\d{3}/.test(identifier);
 }

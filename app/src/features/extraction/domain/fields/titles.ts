@@ -1,6 +1,10 @@
 import { getMedian } from "../layout/textPage";
 import type { Cell, Page } from "../text/page";
-import { createPhraseIndex, findPhrases } from "../text/phrases";
+import {
+  createPhraseIndex,
+  findPhrases,
+  type PhraseMatch,
+} from "../text/phrases";
 import { type Title, TITLES } from "../vocabulary/documents";
 
 export interface TitleMatch {
@@ -10,34 +14,29 @@ export interface TitleMatch {
   end: number;
 }
 
+type Prominence = "largeType" | "nearTop" | "upperCase";
+
 const TITLE_INDEX = createPhraseIndex(
   TITLES.map((title) => [title, title.phrases] as const),
 );
 const MAX_WORD_COUNT = 18;
 const MAX_LEADING_WORD_COUNT = 3;
-/** A title in ordinary type is among the first cells of its page. */
-const MAX_ORDINARY_CELL_INDEX = 14;
+const MAX_ABBREVIATION_LENGTH = 5;
+const TOP_CELL_COUNT = 15;
 const LARGE_TYPE_RATIO = 1.15;
 const SAME_SIZE_RATIO = 0.82;
+const SENTENCE_PUNCTUATION = /[a-zà-ú]{3}\.$|, [a-zà-ú]/;
+const ENDS_WITH_SEPARATOR = /[–—|\n-] ?$/;
+const LOWER_CASE_WORD = /\b[a-zà-ú]{5}/;
 
 /** The first of the page's largest headings that names a type of document. */
 export function findTitle(page: Page): TitleMatch | undefined {
-  const largeSize =
-    LARGE_TYPE_RATIO * getMedian(page.map(({ fontSize }) => fontSize));
-  const matches = page.flatMap((cell, index) => {
-    const isLarge = cell.fontSize >= largeSize;
-    const isProminent =
-      isLarge ||
-      index <= MAX_ORDINARY_CELL_INDEX ||
-      cell.text === cell.text.toUpperCase();
-    return isProminent
-      ? (matchTitle(cell, isLarge, index <= MAX_ORDINARY_CELL_INDEX) ?? [])
-      : [];
-  });
-  const maxSize = matches.reduce(
-    (size, { cell }) => Math.max(size, cell.fontSize),
-    0,
+  const bodySize = getMedian(page.map(({ fontSize }) => fontSize));
+  const matches = page.flatMap(
+    (cell, index) =>
+      matchTitle(cell, getProminence(cell, index, bodySize)) ?? [],
   );
+  const maxSize = Math.max(...matches.map(({ cell }) => cell.fontSize));
   const first = matches.find(
     ({ cell }) => cell.fontSize >= SAME_SIZE_RATIO * maxSize,
   );
@@ -49,58 +48,63 @@ export function findTitle(page: Page): TitleMatch | undefined {
   return subtitle ? { ...first, title: subtitle.title } : first;
 }
 
+function getProminence(
+  { fontSize, text }: Cell,
+  cellIndex: number,
+  bodySize: number,
+): Prominence | undefined {
+  if (fontSize >= LARGE_TYPE_RATIO * bodySize) return "largeType";
+  if (cellIndex < TOP_CELL_COUNT) return "nearTop";
+  return text === text.toUpperCase() ? "upperCase" : undefined;
+}
+
 function matchTitle(
   cell: Cell,
-  isLarge: boolean,
-  isNearTop: boolean,
+  prominence: Prominence | undefined,
 ): TitleMatch | undefined {
-  if (cell.words.length > MAX_WORD_COUNT) return undefined;
+  if (!prominence || cell.words.length > MAX_WORD_COUNT) return undefined;
   const phrases = findPhrases(cell.words, TITLE_INDEX);
   const [first] = phrases;
-  if (!first) return undefined;
-
-  const prefix = cell.text.slice(0, first.start);
-  const suffix = cell.text.slice(first.end);
-  const startsClause = first.wordIndex === 0 || /[–—|\n-] ?$/.test(prefix);
-  const isSentence = /[a-zà-ú]{3}\.$|, [a-zà-ú]/.test(cell.text) && !isLarge;
-  const isFieldLabel = cell.labels.some(
-    ({ hasColon, hasNumberWord, end }) =>
-      hasColon && !(hasNumberWord && end > first.end),
-  );
-  const isLabelled = cell.labels.some(
-    ({ start, end }) => start < first.start && end >= first.end,
-  );
-  const isPrefixAcceptable =
-    startsClause ||
-    (first.wordIndex <= MAX_LEADING_WORD_COUNT &&
-      !/\b[a-zà-ú]{5}/.test(prefix)) ||
-    isLarge;
-  if (isSentence || isFieldLabel || !isPrefixAcceptable) return undefined;
-
-  // An abbreviation or a single word is a title only where it stands out.
-  const isShort =
-    first.wordCount === 1 &&
-    first.end - first.start <= 5 &&
-    !/[a-z]{4}/i.test(suffix);
-  if (
-    (isShort ||
-      (isLabelled &&
-        first.meaning.type !== "holderAssessment" &&
-        first.meaning.type !== "declaration")) &&
-    !isLarge
-  )
+  if (!first || isFormField(cell, first)) return undefined;
+  if (prominence !== "largeType" && !isWordedAsTitle(cell, first))
     return undefined;
-  if (first.wordCount === 1 && !isLarge && !isNearTop) return undefined;
+  if (prominence === "upperCase" && first.wordCount === 1) return undefined;
 
-  const assessment = phrases.find(
-    ({ meaning }) => meaning.type === "holderAssessment",
+  // "Atestado de Capacidade Técnica" is named by its second phrase.
+  const isGeneralNoun =
+    first.meaning.type === "report" || first.meaning.type === "declaration";
+  const assessment = isGeneralNoun
+    ? phrases.find(({ meaning }) => meaning.type === "holderAssessment")
+    : undefined;
+  return { title: (assessment ?? first).meaning, cell, end: first.end };
+}
+
+/** The only colon that a title has is that of its own number. */
+function isFormField({ labels }: Cell, phrase: PhraseMatch<Title>): boolean {
+  return labels.some(
+    ({ hasColon, hasNumberWord, end }) =>
+      hasColon && !(hasNumberWord && end > phrase.end),
   );
-  const isAssessment =
-    assessment &&
-    (first.meaning.type === "report" || first.meaning.type === "declaration");
-  return {
-    title: isAssessment ? assessment.meaning : first.meaning,
-    cell,
-    end: first.end,
-  };
+}
+
+/** Tells a title in ordinary type from a sentence or a label that names a document. */
+function isWordedAsTitle(
+  { text, labels }: Cell,
+  phrase: PhraseMatch<Title>,
+): boolean {
+  const prefix = text.slice(0, phrase.start);
+  const hasShortPrefix =
+    phrase.wordIndex <= MAX_LEADING_WORD_COUNT && !LOWER_CASE_WORD.test(prefix);
+  const isLoneAbbreviation =
+    phrase.end - phrase.start <= MAX_ABBREVIATION_LENGTH &&
+    !/[a-z]{4}/i.test(text.slice(phrase.end));
+  const isInsideLabel = labels.some(
+    ({ start, end }) => start < phrase.start && end >= phrase.end,
+  );
+  return (
+    (hasShortPrefix || ENDS_WITH_SEPARATOR.test(prefix)) &&
+    !isLoneAbbreviation &&
+    !isInsideLabel &&
+    !SENTENCE_PUNCTUATION.test(text)
+  );
 }

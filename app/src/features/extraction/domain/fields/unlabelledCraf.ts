@@ -1,9 +1,10 @@
+import { FIREARM_TYPES } from "@/features/firearms/domain/firearm";
+
 import { EMPTY_FIELDS, type ExtractedFields } from "../extractedFields";
 import type { Cell, Page } from "../text/page";
 import { findCalibreStart, readCalibre } from "../values/calibres";
 import { findDates } from "../values/dates";
 import { findKnownMake, findProducts } from "../values/products";
-import { FIREARM_TYPES } from "@/features/firearms/domain/firearm";
 
 import { chooseValue } from "./candidates";
 

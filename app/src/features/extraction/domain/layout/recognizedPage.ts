@@ -19,7 +19,7 @@ interface WordBox {
 }
 
 /** Ruled lines and page edges, which OCR reads as characters. */
-const RULING = /^[|_[\]¦\s]*$/;
+const RULING = /^[|_[\]¦\s]*$|^\|[Il1]$|^[Il]\|$/;
 const FONT_SIZE_PER_INK_HEIGHT = 1.3;
 const MAX_FONT_SIZE_PER_CHARACTER_WIDTH = 2.2;
 

@@ -12,6 +12,8 @@ const MAX_PROSE_LINE_PITCH = 2.6;
 const ALIGNMENT_TOLERANCE = 1;
 const MAX_INDENT = 8;
 
+/** Some rules are quadratic in the length of a paragraph. */
+const MAX_PARAGRAPH_LENGTH = 2000;
 const MIN_PROSE_WORD_COUNT = 7;
 const STARTS_WITH_LABEL = /^[^:,;]{1,40}:(?!\d\d)/;
 const STARTS_WITH_LIST_MARKER = /^(?:\d{1,2}\s?[.)–-]\s|[a-z]\)|[•*–-]\s)/;
@@ -38,7 +40,9 @@ export function joinWrappedLines(rows: TextBox[][]): TextBox[] {
           lastLine.left < line.right && line.left < lastLine.right,
       );
       const [paragraph] = index < 0 ? [] : openParagraphs.splice(index, 1);
-      if (paragraph && continuesLine(paragraph.lastLine, line)) {
+      const hasRoom =
+        paragraph && paragraph.box.text.length < MAX_PARAGRAPH_LENGTH;
+      if (hasRoom && continuesLine(paragraph.lastLine, line, line === row[0])) {
         appendBox(paragraph.box, line, "\n");
         paragraph.box.bottom = line.bottom;
         openParagraphs.push({ box: paragraph.box, lastLine: line });
@@ -72,7 +76,11 @@ export function isAligned(upper: TextBox, lower: TextBox): boolean {
   return Math.abs(leftOffset) < tolerance || Math.abs(centerOffset) < tolerance;
 }
 
-function continuesLine(upper: TextBox, lower: TextBox): boolean {
+function continuesLine(
+  upper: TextBox,
+  lower: TextBox,
+  startsRow: boolean,
+): boolean {
   if (
     ENDS_SENTENCE.test(upper.text) ||
     STARTS_WITH_LIST_MARKER.test(lower.text)
@@ -86,7 +94,7 @@ function continuesLine(upper: TextBox, lower: TextBox): boolean {
   const isIndentAcceptable =
     Math.abs(lower.left - upper.left) < MAX_INDENT * upper.fontSize;
   return (
-    (isBroken || isProseContinuation(upper.text, lower.text)) &&
+    (isBroken || isProseContinuation(upper.text, lower.text, startsRow)) &&
     (isIndentAcceptable || isAligned(upper, lower)) &&
     isNextLine(upper, lower, MAX_PROSE_LINE_PITCH)
   );
@@ -109,6 +117,7 @@ function isBrokenPhrase(
   if (
     upperWords.length > 2 &&
     /^[a-zà-ú]{2}/.test(firstWord) &&
+    /[a-z]{2}/.test(upperText) &&
     !upperText.endsWith(":")
   )
     return true;
@@ -118,10 +127,20 @@ function isBrokenPhrase(
   );
 }
 
-function isProseContinuation(upperText: string, lowerText: string): boolean {
+function isProseContinuation(
+  upperText: string,
+  lowerText: string,
+  startsRow: boolean,
+): boolean {
   const isProse = /,| [a-zà-ú]{4,} [a-zà-ú]/.test(upperText);
   const isFieldRow =
     STARTS_WITH_LABEL.test(upperText) && !/, [a-zà-ú]/.test(upperText);
   if (/^[a-zà-ú]/.test(lowerText)) return isProse;
+  // With other text to its left, a short line is the next value of a form, not the paragraph's end.
+  if (
+    !startsRow &&
+    !/ [a-zà-ú]{3}.* |\.$/.test(lowerText.replace(/\d.*\d/, ""))
+  )
+    return false;
   return isProse && !isFieldRow && !STARTS_WITH_LABEL.test(lowerText);
 }

@@ -16,6 +16,8 @@ const MAX_VALUE_DISTANCE = 4;
 const MAX_CAPTION_DISTANCE = 3;
 const MAX_WRAP_PITCH = 1.45;
 
+const MAX_WRAPPED_WIDTH_RATIO = 1.5;
+
 export function getHeaders(row: Cell[]): Header[] {
   return row.flatMap((cell): Header[] => {
     const labels = cell.labels.filter((label) => label.isStandalone);
@@ -90,11 +92,9 @@ function findInColumn(
     const source =
       piece && row.find((candidate) => getOverlap(candidate, piece) > 0);
     if (!piece || !source) continue;
-    const text = isLabelCell(source)
-      ? undefined
-      : piece === source
-        ? withWrappedLine(page, source, cell)
-        : piece.text;
+    const pieceText =
+      piece === source ? withWrappedLine(page, source, cell) : piece.text;
+    const text = isLabelCell(source) ? undefined : pieceText;
     if (getOverlap(piece, header) > 0) return text ?? unaligned;
     if (row === rows[0]) unaligned = text;
   }
@@ -122,7 +122,9 @@ function withWrappedLine(page: Page, value: Cell, labelCell: TextBox): string {
       cell !== labelCell &&
       cell.top > value.bottom + value.fontSize / 2,
   );
-  const isTooWide = next.right - next.left > 1.5 * (value.right - value.left);
+  const isTooWide =
+    next.right - next.left >
+    MAX_WRAPPED_WIDTH_RATIO * (value.right - value.left);
   return hasOwnNeighbor || isTooWide
     ? value.text
     : `${value.text}\n${next.text}`;

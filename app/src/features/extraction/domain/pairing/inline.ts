@@ -1,20 +1,19 @@
-import { isFirearmField, type Label } from "../text/labels";
+import type { Label } from "../text/labels";
 import type { Cell } from "../text/page";
+import { isDateField, isFirearmField } from "../vocabulary/labels";
 
 const MAX_VALUE_LENGTH = 240;
 const SENTENCE_END = /(?:[a-zà-ú]{5}|\d|\))\.\s+(?=[A-ZÀ-Ú])/;
 
 /** The text from a label to the next label or the end of the sentence. */
-export function getInlineText(cell: Cell, labelIndex: number): string {
-  const label = cell.labels[labelIndex];
-  if (!label) return "";
-  const maxEnd = label.valueStart + MAX_VALUE_LENGTH;
-  let end = maxEnd;
-  for (let index = labelIndex + 1; end === maxEnd; index++) {
-    const next = cell.labels[index];
-    if (!next || next.start >= maxEnd) break;
-    if (endsValue(cell, next, label)) end = next.start;
-  }
+export function getInlineText(cell: Cell, label: Label): string {
+  const next = cell.labels.find(
+    (other) => other.start > label.start && endsValue(cell, other, label),
+  );
+  const end = Math.min(
+    next?.start ?? Infinity,
+    label.valueStart + MAX_VALUE_LENGTH,
+  );
   return cutAtSentenceEnd(cell.text.slice(label.valueStart, end)).trim();
 }
 
@@ -27,26 +26,21 @@ export function cutAtSentenceEnd(text: string): string {
 
 function endsValue(cell: Cell, next: Label, label: Label): boolean {
   if (next.hasColon || next.isStandalone) return true;
-  if (label.field === "issueDate" || label.field === "expiryDate") {
-    // "Válida para a pistola marca X até ..." and "assinado por X, matrícula 1, em ..." read on.
-    if (isFirearmField(next.field) || next.field === "other") return false;
-    if (next.field === "number")
-      return (
-        next.hasNumberWord &&
-        next.subject !== undefined &&
-        next.subject !== "reference" &&
-        next.subject !== "ordinance"
-      );
-  }
+  if (isDateField(label.field)) return endsDateClause(next);
+  if (next.field !== "number") return true;
+  const opensValue = next.start <= label.valueStart + 1;
   // The "N" of the model "MD1 N" is not the word "number".
-  if (
-    next.field === "number" &&
-    next.end === cell.text.length &&
-    next.end - next.start === 1
-  )
-    return false;
+  const isFinalLetter = next.start === cell.text.length - 1;
+  return next.hasNumberWord && !opensValue && !isFinalLetter;
+}
+
+/** A date can be far from its label: "válida para a pistola marca X, conforme a Lei nº 1, até ...". */
+function endsDateClause({ field, subject, hasNumberWord }: Label): boolean {
+  if (field !== "number") return !isFirearmField(field) && field !== "other";
   return (
-    next.field !== "number" ||
-    (next.hasNumberWord && next.start > label.valueStart + 1)
+    hasNumberWord &&
+    subject !== undefined &&
+    subject !== "reference" &&
+    subject !== "ordinance"
   );
 }

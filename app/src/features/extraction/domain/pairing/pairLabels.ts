@@ -20,8 +20,8 @@ interface Options {
 /** Finds the value of each label: after it in its cell, to its right, below it or above it. */
 export function pairLabels(page: Page): Pair[] {
   const allOptions = page.flatMap((cell) =>
-    cell.labels.flatMap((label, index) =>
-      label.field === "other" ? [] : getOptions(page, cell, label, index),
+    cell.labels.flatMap((label) =>
+      label.field === "other" ? [] : getOptions(page, cell, label),
     ),
   );
   const vertical = hasCaptions(allOptions) ? "above" : "below";
@@ -43,14 +43,9 @@ export function pairLabels(page: Page): Pair[] {
   });
 }
 
-function getOptions(
-  page: Page,
-  cell: Cell,
-  label: Label,
-  labelIndex: number,
-): Options {
-  const inlineText = getInlineText(cell, labelIndex);
-  const isLast = labelIndex === cell.labels.length - 1;
+function getOptions(page: Page, cell: Cell, label: Label): Options {
+  const inlineText = getInlineText(cell, label);
+  const isLast = label === cell.labels.at(-1);
   const endsCell =
     isLast && !/[a-z0-9]/.test(cell.folded.slice(label.valueStart));
   if (

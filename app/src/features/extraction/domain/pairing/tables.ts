@@ -1,10 +1,11 @@
 import { splitIntoColumns } from "../layout/columns";
 import { getRow } from "../layout/neighbors";
 import { groupIntoRows, type TextBox } from "../layout/textBox";
-import { isFirearmField, type Label } from "../text/labels";
+import type { Label } from "../text/labels";
 import { type Cell, isLabelCell, type Page } from "../text/page";
 import { findProducts } from "../values/products";
 import { isValueFor } from "../values/readValue";
+import { describesFirearm } from "../vocabulary/labels";
 
 import { getHeaders, type Header } from "./adjacent";
 
@@ -12,11 +13,6 @@ import { getHeaders, type Header } from "./adjacent";
 export interface TableRecord {
   cells: Cell[];
   texts: Map<Label, string>;
-}
-
-export interface Table {
-  headers: Header[];
-  records: TableRecord[];
 }
 
 interface Line {
@@ -30,15 +26,18 @@ interface Line {
 const MAX_ROW_GAP = 5;
 const MAX_WRAP_PITCH = 1.6;
 
-/** The rows of labels that have at least one firearm label, with the records under them. */
-export function findTables(page: Page): Table[] {
-  const tables: Table[] = [];
+/** A line about as near to the record above as to the one below belongs to the one above. */
+const TIE_MARGIN = 0.8;
+
+/** The records under each row of labels that has a firearm label. */
+export function findTableRecords(page: Page): TableRecord[] {
+  const records: TableRecord[] = [];
   const visited = new Set<Cell>();
   page.forEach((cell, cellIndex) => {
     if (
       visited.has(cell) ||
       !cell.labels.some(
-        (label) => label.isStandalone && describesFirearm(label),
+        (label) => label.isStandalone && describesFirearm(label.field),
       )
     )
       return;
@@ -46,18 +45,10 @@ export function findTables(page: Page): Table[] {
     row.forEach((header) => visited.add(header));
     const headers = getHeaders(row);
     if (!isTableHeader(headers)) return;
-    const records = groupIntoRecords(
-      readLines(page, cellIndex, headers),
-      headers,
-      cell.fontSize,
-    );
-    if (records.length > 0) tables.push({ headers, records });
+    const lines = readLines(page, cellIndex, headers);
+    records.push(...groupIntoRecords(lines, headers, cell.fontSize));
   });
-  return tables;
-}
-
-function describesFirearm({ field }: Label): boolean {
-  return isFirearmField(field) || field === "description";
+  return records;
 }
 
 /** A header that wraps onto two lines can be the only one level with both of its neighbours. */
@@ -114,7 +105,7 @@ function startsRecord(
     filledCount >= 2 &&
     headers.some(({ label }, index) => {
       const text = pieces[index]?.text;
-      if (!label || !text || !describesFirearm(label)) return false;
+      if (!label || !text || !describesFirearm(label.field)) return false;
       const isFreeText =
         label.field === "make" ||
         label.field === "model" ||
@@ -151,7 +142,7 @@ function groupIntoRecords(
       spansColumns(line, headers)
     )
       break;
-    if (distanceBelow < 0.8 * distanceAbove) pending.push(line);
+    if (distanceBelow < TIE_MARGIN * distanceAbove) pending.push(line);
     else groups.at(-1)?.push(line);
   }
   return groups.map((group) => toRecord(group, headers));
@@ -169,7 +160,7 @@ function spansColumns({ cells }: Line, headers: Header[]): boolean {
 function toRecord(lines: Line[], headers: Header[]): TableRecord {
   const texts = new Map<Label, string>();
   headers.forEach(({ label }, index) => {
-    if (!label || !describesFirearm(label)) return;
+    if (!label || !describesFirearm(label.field)) return;
     texts.set(
       label,
       lines.flatMap(({ pieces }) => pieces[index]?.text ?? []).join("\n"),

@@ -1,5 +1,6 @@
+import { MONTH_BY_NAME } from "../vocabulary/calendar";
 import { SUBJECT_NOUNS, TITLES } from "../vocabulary/documents";
-import { PRODUCT_NOUNS } from "../vocabulary/firearms";
+import { MAKES, PRODUCT_NOUNS } from "../vocabulary/firearms";
 import {
   LOOKALIKE_WORDS,
   MISREAD_NUMBER_WORDS,
@@ -28,6 +29,12 @@ const KNOWN_WORDS = new Set(
     .split(" "),
 );
 
+/** Words of values, which are never corrected: "March" is one edit away from "marca". */
+const VALUE_WORDS = new Set([
+  ...MONTH_BY_NAME.keys(),
+  ...MAKES.join(" ").split(" "),
+]);
+
 const MISREAD_CHARACTERS: Record<string, string> = {
   l: "i",
   1: "i",
@@ -47,7 +54,11 @@ export function correctWords(words: Word[]): Word[] {
   return joinSplitWords(words).flatMap((word) => {
     if (MISREAD_NUMBER_WORDS.has(word.key))
       return [{ ...word, key: NUMBER_KEY, isCorrected: true }];
-    if (KNOWN_WORDS.has(word.key) || !/[a-z].*[a-z].*[a-z]/.test(word.key))
+    if (
+      KNOWN_WORDS.has(word.key) ||
+      VALUE_WORDS.has(word.key) ||
+      !/[a-z].*[a-z].*[a-z]/.test(word.key)
+    )
       return [word];
     const keys = splitJoinedWords(word.key);
     const key = keys?.some(

@@ -24,20 +24,17 @@ export function readCalibre(text: string, isProse: boolean): string | null {
   const figure = FIGURE.exec(value)?.[0];
   if (!figure) return null;
 
-  let end = figure.length;
-  for (
-    let word = SUFFIX_WORD.exec(value.slice(end));
-    word;
-    word = SUFFIX_WORD.exec(value.slice(end))
-  ) {
-    if (!CALIBRE_WORDS.has(foldText(word[1] ?? ""))) break;
-    end += word[0].length;
-  }
-  if (end === 1)
-    return figure === "9" && value.trim() === figure ? figure : null;
-  return isProse
-    ? value.slice(0, end)
-    : (readName(value, false) ?? value.slice(0, end));
+  const designation = figure + readDesignationWords(value.slice(figure.length));
+  // A lone digit is more likely a quantity from the next column.
+  if (designation.length === 1) return null;
+  return isProse ? designation : (readName(value, false) ?? designation);
+}
+
+function readDesignationWords(text: string): string {
+  const [match = "", word = ""] = SUFFIX_WORD.exec(text) ?? [];
+  return CALIBRE_WORDS.has(word.toLowerCase())
+    ? match + readDesignationWords(text.slice(match.length))
+    : "";
 }
 
 /** The offset of the first calibre in `folded` that needs no label, or -1. */

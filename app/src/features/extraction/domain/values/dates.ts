@@ -19,10 +19,12 @@ const MONTH = `(${[...MONTH_BY_NAME.keys()].sort((a, b) => b.length - a.length).
 const NUMBER_NAME = `(?:${[...NUMBER_BY_NAME.keys()].join("|")})\\b`;
 const SPELLED_NUMBER = `${NUMBER_NAME}(?: e ${NUMBER_NAME})?`;
 const DAY = `(\\d{1,2}|${SPELLED_NUMBER})(?:\\.?º|o|st|nd|rd|th)?(?: \\([a-z ]+\\))?`;
-const YEAR = `(\\d{4}|2\\.\\d{3}|\\d{2}(?![:h]| de | dias)|dois mil(?: e ${SPELLED_NUMBER})?)`;
+/** Two digits that are neither an hour, the day of the next date, nor half of a misread year. */
+const SHORT_YEAR = "\\d{2}(?![a-z?!]|:\\d| de [a-z]+ de | dias)";
+const YEAR = `(\\d{4}|2\\.\\d{3}|${SHORT_YEAR}|dois mil(?: e ${SPELLED_NUMBER})?)`;
 const END = "(?!\\d|[/.]\\d)";
 
-const NUMERIC = `(\\d{1,2}) ?([/.-]) ?(\\d{1,2}) ?[/.-] ?(\\d{4}|\\d{2})${END}`;
+const NUMERIC = `(\\d{1,2})º? ?([/.-]) ?(\\d{1,2}) ?[/.-] ?(\\d{4}|${SHORT_YEAR})${END}`;
 const ISO = `(\\d{4})[/.-](\\d{2})[/.-](\\d{2})${END}`;
 const DAY_FIRST = `${DAY}(?: dias?| day)?(?: do mes)?(?: ?de | ?de| of | ?[/.-] ?| )?${MONTH}(?:/[a-z]{3})?(?:,? ?d[eo] {0,2}(?:ano de )?| ?[/.,-] ?| )?${YEAR}${END}`;
 const MONTH_FIRST = `${MONTH} (\\d{1,2})(?:st|nd|rd|th)?,? ?(\\d{4})${END}`;
@@ -79,6 +81,7 @@ function toDate(
   match: RegExpMatchArray,
   order: DateOrder,
 ): CalendarDate | null {
+  // Groups 1, 5 and 8 open NUMERIC, ISO and DAY_FIRST.
   const [first = "", second = "", third = "", fourth = ""] = match
     .slice(1)
     .filter(Boolean);

@@ -8,6 +8,8 @@ import { findKnownMake, findProducts, isFirearm } from "./products";
 
 export type FirearmValues = Partial<Record<FirearmField, string>>;
 
+const MODEL_AFTER_MAKE = /^[\s/]+(\w[^]*?)(?: [–—-] |$)/;
+
 /** Reads an unlabelled description, such as "Pistola Taurus G2C 9mm". */
 export function readDescription(fullText: string): FirearmValues {
   const text = cutAtFirstLabel(fullText);
@@ -19,23 +21,25 @@ export function readDescription(fullText: string): FirearmValues {
   const calibre =
     calibreStart < 0 ? null : readCalibre(text.slice(calibreStart), true);
   const beforeCalibre = calibreStart < 0 ? text : text.slice(0, calibreStart);
-  const make = findKnownMake(beforeCalibre);
-  const modelText = make
-    ? beforeCalibre.slice(make.end).replace(/^\.?[ /]+/, "")
-    : "";
-  const model = /^[(,;]/.test(modelText)
-    ? null
-    : readName(modelText.split(/ [–—-] /)[0] ?? "", true);
   return {
     firearmType: product?.meaning,
-    make:
-      make &&
-      text.slice(
-        make.start,
-        make.end + (/\.A\.$/.test(text.slice(0, make.end + 1)) ? 1 : 0),
-      ),
-    model: model ?? undefined,
     calibre: calibre ?? undefined,
+    ...readMakeAndModel(beforeCalibre),
+  };
+}
+
+function readMakeAndModel(text: string): FirearmValues {
+  const match = findKnownMake(text);
+  if (!match) return {};
+  const end = text.slice(0, match.end + 1).endsWith("S.A.")
+    ? match.end + 1
+    : match.end;
+  const [, modelText = ""] = MODEL_AFTER_MAKE.exec(text.slice(end)) ?? [];
+  const model = readName(modelText, true);
+  // Without a digit, the words after the make are as likely to describe its finish or action.
+  return {
+    make: text.slice(match.start, end).replaceAll("\n", " "),
+    model: model && /\d/.test(model) ? model : undefined,
   };
 }
 

@@ -144,7 +144,7 @@ export const SUBJECT_NOUNS: Record<Subject, string[]> = {
   thirdParty: parseList(`
     instrutor, instrutora, avaliador, avaliadora, psicologo, psicologa, armeiro, fornecedor, vendedor,
     loja, clube, entidade, empresa, transportadora, supplier, dealer, seller, instructor, club,
-    crp, crea`),
+    crp, crea, cnpj`),
   ordinance: ["portaria"],
   address: parseList("endereco, logradouro, address"),
   reference: parseList(`
@@ -254,6 +254,9 @@ export const FIELD_TERMS = parseList(`
   calibre, municao, municoes, sigma, sinarm, sfpc, craf, cac, cr, gte, pce, habitualidade, exercito,
   produtos controlados, revolver, espingarda, carabina, fuzil, firearm, firearms, caliber, handgun,
   pistol, shotgun, rifle, shooting, weapon, ammunition, concealed carry`);
+
+/** Printed only on a CR, so it identifies one whose title is illegible. */
+export const CR_TERM = "atividades autorizadas";
 
 /** Shows that a page is in English, where the order of day and month varies. */
 export const ENGLISH_TERMS = parseList(

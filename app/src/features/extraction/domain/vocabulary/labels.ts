@@ -1,15 +1,29 @@
-import type { ExtractedFirearm } from "../extractedFields";
+import { EMPTY_FIREARM, type ExtractedFirearm } from "../extractedFields";
 
 import { parseList } from "./grammar";
 
 export type FirearmField = keyof ExtractedFirearm;
-export type DateField = "issueDate" | "expiryDate" | "validFrom";
+type DateField = "issueDate" | "expiryDate" | "validFrom";
 
 /** "description" is a product's free text; "other" is a label whose value the app does not use. */
 export type LabelField =
   FirearmField | DateField | "number" | "description" | "other";
 
-export interface LabelDefinition {
+export function isFirearmField(field: LabelField): field is FirearmField {
+  return field in EMPTY_FIREARM;
+}
+
+export function describesFirearm(field: LabelField): boolean {
+  return isFirearmField(field) || field === "description";
+}
+
+export function isDateField(field: LabelField): field is DateField {
+  return (
+    field === "issueDate" || field === "expiryDate" || field === "validFrom"
+  );
+}
+
+interface LabelDefinition {
   field: LabelField;
   phrases: string[];
   /** Of several values for one field, the one with the lowest rank wins. Defaults to 0. */
@@ -182,7 +196,7 @@ export const LABELS: LabelDefinition[] = [
         "nascimento, birth, impressao, filiacao, fabricacao, aquisicao, compra, consulta, saida",
       ),
       ...parseList(`
-        local e data de nascimento, nome, nome completo, razao social, proprietario, cpf, cnpj, cep, nascido, nascida,
+        local e data de nascimento, nome, nome completo, razao social, proprietario, cpf, cpf cnpj, cep, nascido, nascida,
         impresso, gerado, printed, orgao expedidor, orgao emissor, sfpc, sfpc de vinculacao, acabamento,
         funcionamento, capacidade, capacidade de tiros, quantidade, quantidade de canos, # de canos,
         # de tiros, # de raias, qtd, qtde, quant, tipo de alma, tipo de evento, tipo de funcionamento,

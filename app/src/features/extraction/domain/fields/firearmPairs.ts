@@ -1,0 +1,101 @@
+import { getRow } from "../layout/neighbors";
+import { cutAtSentenceEnd } from "../pairing/inline";
+import type { Pair } from "../pairing/pair";
+import { isListMarker } from "../text/labels";
+import type { Page } from "../text/page";
+import { findProducts, isFirearm, readProduct } from "../values/products";
+import { describesFirearm } from "../vocabulary/labels";
+import type { Section } from "../vocabulary/sections";
+
+import { findAntecedent } from "./ownership";
+
+/** What the preceding labels of a section were about. */
+interface Context {
+  section: Section;
+  isAboutOtherProduct: boolean;
+  hasFirearm: boolean;
+}
+
+const OF_AMMUNITION = /^ d[aeo]s? muni/;
+
+/** Drops the pairs that give the make or calibre of ammunition, or the SIGMA number of a shop. */
+export function selectFirearmPairs(page: Page, pairs: Pair[]): Pair[] {
+  const selected: Pair[] = [];
+  let context = createContext("main");
+  for (const pair of pairs) {
+    if (!describesFirearm(pair.label.field)) continue;
+    if (pair.cell.section !== context.section)
+      context = createContext(pair.cell.section);
+    context = advanceContext(context, pair);
+    if (isAboutFirearm(page, pair, context)) selected.push(pair);
+  }
+  return selected;
+}
+
+function createContext(section: Section): Context {
+  return {
+    section,
+    isAboutOtherProduct: section === "otherProduct",
+    hasFirearm: false,
+  };
+}
+
+function advanceContext(context: Context, { label, text }: Pair): Context {
+  if (label.field === "serial")
+    return { ...context, isAboutOtherProduct: false, hasFirearm: true };
+  const product = label.field === "firearmType" ? readProduct(text) : null;
+  if (!product) return context;
+  return {
+    ...context,
+    isAboutOtherProduct: !isFirearm(product),
+    hasFirearm: context.hasFirearm || isFirearm(product),
+  };
+}
+
+function isAboutFirearm(page: Page, pair: Pair, context: Context): boolean {
+  const { field, subject } = pair.label;
+  if (field === "serial") return true;
+  if (field !== "registrationNo")
+    return !context.isAboutOtherProduct && !followsOtherProduct(page, pair);
+  if (subject) return subject === "craf";
+  const isThirdPartySection =
+    context.section === "thirdParty" || context.section === "examiner";
+  return (
+    (context.hasFirearm || !isThirdPartySection) &&
+    !followsThirdParty(page, pair)
+  );
+}
+
+/** Whether the last product named in the label's sentence or row is not a firearm. */
+function followsOtherProduct(page: Page, { cell, label }: Pair): boolean {
+  if (OF_AMMUNITION.test(cell.folded.slice(label.end))) return true;
+  // In "pistola com dois carregadores, marca X", the make is still the pistol's.
+  const last = findProducts(cell.words).findLast(
+    ({ meaning, start }) =>
+      start < label.start &&
+      (meaning !== "accessory" || isListMarker(cell.folded.slice(0, start))),
+  );
+  if (last) {
+    const gap = cell.text.slice(last.end, label.start);
+    return (
+      !isFirearm(last.meaning) &&
+      cutAtSentenceEnd(gap) === gap &&
+      !/\barma\b/i.test(gap)
+    );
+  }
+  const [first = cell] = getRow(page, cell);
+  const product = first === cell ? undefined : findProducts(first.words)[0];
+  return product?.wordIndex === 0 && !isFirearm(product.meaning);
+}
+
+/** Whether a company is the last thing that the label's sentence or row names before it. */
+function followsThirdParty(page: Page, { cell, label }: Pair): boolean {
+  if (findAntecedent(cell, label) === "thirdParty") return true;
+  const rowLabels = getRow(page, cell).flatMap(({ labels }) => labels);
+  const previous = rowLabels
+    .slice(0, rowLabels.indexOf(label))
+    .findLast(
+      ({ field, subject }) => field !== "number" || subject === "thirdParty",
+    );
+  return previous?.subject === "thirdParty";
+}
