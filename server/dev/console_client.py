@@ -5,7 +5,6 @@ from io import BytesIO
 from typing import Any, Self
 from uuid import UUID
 
-from bs4 import BeautifulSoup
 from flask import Flask, session
 from flask.testing import FlaskClient
 from flask_wtf.csrf import generate_csrf
@@ -14,10 +13,6 @@ from werkzeug.test import TestResponse
 from coldre.console.access import start_session
 
 CONFIRMATION_FORM = re.compile(r'(/import/[\w-]{36})".*?"fingerprint" value="(\w+)"', re.DOTALL)
-
-
-def parse_html(response: TestResponse) -> BeautifulSoup:
-    return BeautifulSoup(response.text, "html.parser")
 
 
 class ConsoleClient(FlaskClient):

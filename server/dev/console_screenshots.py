@@ -73,6 +73,7 @@ def main() -> None:
     parser.add_argument("states", nargs="*", help="with --all, capture only these states")
     arguments = parser.parse_args()
     configure_logging(logging.WARNING)
+    logging.getLogger("werkzeug").setLevel(logging.WARNING)
     with create_temporary_environment() as environment:
         config = load_config(environment)
         config["CELERY"]["task_always_eager"] = True

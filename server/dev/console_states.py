@@ -104,7 +104,7 @@ STATES = (
     State("competitions-empty", "{empty}/competitions"),
     State("competitions-long", "{long}/competitions"),
     State("competition-form", "{club}/competitions/new"),
-    State("audit", "{club}/audit?member={member}"),
+    State("audit", "{club}/audit"),
     State("audit-empty", "{empty}/audit"),
     State("audit-long", "{long}/audit"),
     State("staff", "{club}/staff"),
@@ -179,6 +179,6 @@ def show_state(page: Page, state: State, ids: dict[str, object]) -> None:
 
 
 def set_text_scale(page: Page, scale: int) -> None:
-    """Change the browser's default font size, as a user does in its settings."""
-    session = page.context.new_cdp_session(page)
-    session.send("Page.setFontSizes", {"fontSizes": {"standard": 16 * scale}})
+    page.evaluate(
+        "scale => { document.documentElement.style.fontSize = `${scale * 100}%`; }", scale
+    )

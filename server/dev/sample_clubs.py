@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import date, timedelta
-from itertools import product
+from itertools import cycle
 
 from sqlalchemy import select
 
@@ -27,8 +27,12 @@ FIREARMS = [
         ("pistol", "Glock", "G25", ".380 ACP", "00731954", "1620458"),
     )
 ]
-GIVEN_NAMES = ("Ana", "Bruno", "Cecília", "Diego", "Érica", "Fábio", "Helena", "João")
-SURNAMES = ("Araújo", "Conceição", "Lima", "Nogueira")
+GIVEN_NAMES = (
+    "Ana Bruno Cecília Diego Érica Fábio Helena João Larissa Mateus Natália Paulo Renata Sérgio "
+    "Tânia Vítor André Beatriz Caio Débora Eduardo Flávia Gustavo Isabel Leandro Mônica Nelson "
+    "Patrícia Rafael Simone Thiago Valéria"
+)
+SURNAMES = "Araújo Barros Conceição Falcão Lima Moraes Nogueira Peixoto Queiroz Rocha Siqueira"
 
 # Each is (kind, members only, age in days, title, body).
 POSTS = {
@@ -106,13 +110,17 @@ def plan_member(
     licence: Values | None,
     practice_days: Sequence[date],
 ) -> list[Change]:
+    """Plan a new member. Their sessions are with their first firearm, if they have one."""
     creation = plan_member_save(None, values)
-    records = [
-        *([(RecordType.LICENCE, licence)] if licence else []),
-        *((RecordType.FIREARM, firearm) for firearm in firearms),
-        *((RecordType.PRACTICE, {"date": day}) for day in practice_days),
+    member = creation.member
+    licence_changes = [plan_save(member, RecordType.LICENCE, None, licence)] if licence else []
+    firearm_changes = [plan_save(member, RecordType.FIREARM, None, item) for item in firearms]
+    firearm_id = firearm_changes[0].record_id if firearm_changes else None
+    practice_changes = [
+        plan_save(member, RecordType.PRACTICE, None, {"date": day, "firearm_id": firearm_id})
+        for day in practice_days
     ]
-    return [creation, *(plan_save(creation.member, kind, None, record) for kind, record in records)]
+    return [creation, *practice_changes, *licence_changes, *firearm_changes]
 
 
 def _create_main_club() -> None:
@@ -120,8 +128,8 @@ def _create_main_club() -> None:
     db.session.add(StaffMember(entity_id=club.id, email="secretaria@example.com"))
     changes = [
         change
-        for index, names in enumerate(product(SURNAMES, GIVEN_NAMES))
-        for change in _plan_generated_member(index, " ".join(reversed(names)))
+        for index, names in enumerate(zip(GIVEN_NAMES.split(), cycle(SURNAMES.split())))
+        for change in _plan_generated_member(index, " ".join(names))
     ]
     changes += plan_member(
         _describe_sample_member(), FIREARMS[:3], _describe_licence(0, 24), _list_days(6, 68)
@@ -146,7 +154,7 @@ def _plan_generated_member(index: int, name: str) -> list[Change]:
     ]
     licence = _describe_licence(index + 1, index * 7 % 32 * 21 - 9) if index % 11 != 10 else None
     session_count = 3 + index * 5 % 12
-    days = _list_days(session_count, (340 - index * 4) // session_count, offset=index % 6)
+    days = _list_days(session_count, 360 // session_count, offset=index % 29)
     return plan_member(values, firearms, licence, days)
 
 

@@ -1,10 +1,21 @@
-"""Normalized forms of text, for searching, sorting and matching."""
+"""Normalized forms of text, for storing, searching, sorting and matching."""
 
 import re
 import unicodedata
 
 _COMBINING_MARKS = re.compile("[\u0300-\u036f]")
+_INVISIBLE_CHARACTERS = re.compile("[\x00-\x08\x0b-\x1f\u200b\u200e\u200f\ufeff]")
 _NON_ALPHANUMERIC = re.compile(r"[\W_]")
+
+
+def clean_paragraphs(text: str | None) -> str:
+    """Return typed or pasted `text` in NFC, with plain apostrophes and no invisible characters."""
+    visible_text = _INVISIBLE_CHARACTERS.sub("", text or "").replace("\u2019", "'")
+    return unicodedata.normalize("NFC", visible_text).strip()
+
+
+def clean_line(text: str | None) -> str:
+    return " ".join(clean_paragraphs(text).split())
 
 
 def fold_text(text: str) -> str:

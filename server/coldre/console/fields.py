@@ -1,7 +1,5 @@
 """The console's base form and field types."""
 
-import re
-import unicodedata
 from collections.abc import Mapping
 from datetime import date
 from typing import Any
@@ -15,25 +13,16 @@ from wtforms.validators import DataRequired, InputRequired, Length, Optional
 
 from coldre.accounts.codes import normalize_email
 from coldre.clubs import limits
+from coldre.clubs.text import clean_line
 from coldre.clubs.validators import is_email
 
 REQUIRED_MESSAGE = _l("Fill in this field.")
-
-_CONTROL_CHARACTERS = re.compile(r"[\x00-\x08\x0b-\x1f]")
 
 
 class ConsoleForm(FlaskForm):  # type: ignore[misc]  # Flask-WTF has no type information.
     class Meta:
         # The blueprint checks the token of every POST request.
         csrf = False
-
-
-def clean_paragraphs(text: str | None) -> str:
-    return unicodedata.normalize("NFC", _CONTROL_CHARACTERS.sub("", text or "")).strip()
-
-
-def clean_line(text: str | None) -> str:
-    return " ".join(clean_paragraphs(text).split())
 
 
 def create_length_validator(max_length: int) -> Length:

@@ -20,7 +20,7 @@ def check_csrf_token() -> None:
 
 def add_security_headers(response: Response) -> Response:
     response.headers.update(SECURITY_HEADERS)
-    if request.endpoint != "console.static":
-        # A club's computer is often shared: Back must show no member data after sign-out.
-        response.headers["Cache-Control"] = "no-store"
+    # A club's computer is often shared: Back must show no member data after sign-out.
+    is_static = request.endpoint == "console.static"
+    response.headers["Cache-Control"] = "max-age=300" if is_static else "no-store"
     return response

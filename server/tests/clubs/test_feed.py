@@ -73,7 +73,7 @@ def test_active_member_gets_their_records_in_the_sync_shapes(sign_in, create_clu
                 "id": ANY,
                 "entityId": entity_id,
                 "date": "2027-02-01",
-                "firearmId": None,
+                "firearmId": feed["firearms"][0]["id"],
                 "recordedAt": instant,
             }
         ],

@@ -3,6 +3,7 @@
 import re
 from datetime import date
 
+from babel.dates import get_month_names
 from flask_babel import gettext as _
 
 from coldre.clubs import limits
@@ -11,11 +12,20 @@ from coldre.clubs.text import fold_text, normalize_serial
 from coldre.clubs.validators import is_email
 from coldre.console.spreadsheet.errors import CellError
 
-_TIME_SUFFIX = r"(?:[ T]\d{1,2}:\d{2}(?::\d{2})?)?"
+_SEPARATOR = r"(?:\.? de |\.?[ /.-])"
+_TIME_SUFFIX = r"(?:[ t]\d{1,2}:\d{2}(?::\d{2})?)?"
 _DATE_PATTERNS = (
-    re.compile(r"(?P<day>\d{1,2})[/.-](?P<month>\d{1,2})[/.-](?P<year>\d{4})" + _TIME_SUFFIX),
+    re.compile(
+        rf"(?P<day>\d\d?){_SEPARATOR}(?P<month>\d\d?|[a-z]+){_SEPARATOR}(?P<year>\d{{4}}){_TIME_SUFFIX}"
+    ),
     re.compile(r"(?P<year>\d{4})[/.-](?P<month>\d{1,2})[/.-](?P<day>\d{1,2})" + _TIME_SUFFIX),
 )
+_MONTH_NUMBERS = {
+    fold_text(name).rstrip("."): number
+    for locale in ("en", "pt_BR")
+    for names in (get_month_names("abbreviated", locale=locale), get_month_names(locale=locale))
+    for number, name in names.items()
+}
 _SCIENTIFIC_NOTATION = re.compile(r"\d(?:[.,]\d+)?E\+\d+", re.IGNORECASE)
 _DECIMAL_FRACTION = re.compile(r"0[.,]\d+")
 _FORMULA_ERROR = re.compile(r"#(?:N/[AD]|[A-ZÚ/0]+[!?]|#+)")
@@ -77,11 +87,13 @@ def parse_calibre(text: str) -> str:
 
 
 def parse_date(text: str) -> date:
+    text = fold_text(text)
     match = _DATE_PATTERNS[0].fullmatch(text) or _DATE_PATTERNS[1].fullmatch(text)
     if match is None:
         raise CellError(_("Write the date as dd/mm/yyyy, with a four-digit year."))
     try:
-        value = date(int(match["year"]), int(match["month"]), int(match["day"]))
+        month = _MONTH_NUMBERS.get(match["month"]) or int(match["month"])
+        value = date(int(match["year"]), month, int(match["day"]))
     except ValueError as error:
         raise CellError(_("This date does not exist. The order is day, month, year.")) from error
     if not limits.MIN_DATE <= value <= limits.MAX_DATE:
@@ -90,14 +102,18 @@ def parse_date(text: str) -> date:
 
 
 def parse_status(text: str) -> bool:
-    is_active = _STATUSES.get(fold_text(text))
+    is_active = _STATUSES.get(_normalize_choice(text))
     if is_active is None:
         raise CellError(_("Write Active or Inactive."))
     return is_active
 
 
 def parse_firearm_type(text: str) -> FirearmType:
-    firearm_type = _FIREARM_TYPES.get(" ".join(re.findall(r"\w+", fold_text(text))))
+    firearm_type = _FIREARM_TYPES.get(_normalize_choice(text))
     if firearm_type is None:
         raise CellError(_("Write Pistol, Revolver or Long gun."))
     return firearm_type
+
+
+def _normalize_choice(text: str) -> str:
+    return " ".join(re.findall(r"\w+", fold_text(text)))

@@ -2,17 +2,17 @@
 
 import csv
 import io
-import unicodedata
 from collections.abc import Iterator
 from dataclasses import dataclass
-from itertools import islice
+from itertools import islice, product
 
 from flask_babel import format_number
 from flask_babel import gettext as _
 
+from coldre.clubs.text import clean_line
 from coldre.console.spreadsheet.columns import Column, find_column
 from coldre.console.spreadsheet.errors import SpreadsheetError
-from coldre.console.spreadsheet.workbook import WORKBOOK_ERRORS, read_sheets
+from coldre.console.spreadsheet.workbook import MAX_COLUMN_COUNT, WORKBOOK_ERRORS, read_sheets
 
 MAX_FILE_MEGABYTES = 5
 MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024
@@ -24,7 +24,6 @@ _OLE_SIGNATURE = b"\xd0\xcf\x11\xe0"
 _DELIMITERS = ";,\t|"
 _REQUIRED_FIELDS = frozenset(("name", "email"))
 _BLANK_MARKERS = frozenset(("-", "--", "\u2013", "\u2014", "n/a", "n/d", "null"))
-_INVISIBLE_CHARACTERS = dict.fromkeys(map(ord, "\x00\u200b\u200e\u200f\ufeff"))
 
 _NumberedRows = Iterator[tuple[int, list[str]]]
 
@@ -79,18 +78,33 @@ def _read_csv(content: bytes) -> Table:
         raise SpreadsheetError(
             _("The file is not UTF-8 text. In Excel, choose Save As, then CSV UTF-8 or XLSX.")
         ) from error
-    for delimiter in _DELIMITERS:
-        reader = csv.reader(
-            io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True
-        )
-        try:
-            table = _find_table(reader)
-        except csv.Error as error:
-            raise SpreadsheetError(
-                _("Line %(number)d is not valid CSV. Check its quotes.", number=reader.line_num)
-            ) from error
-        if table:
-            return table
+    reader = csv.reader(
+        io.StringIO(text, newline=""),
+        delimiter=_find_delimiter(text),
+        skipinitialspace=True,
+        # Otherwise an unclosed quote silently absorbs all the rows after it.
+        strict=True,
+    )
+    try:
+        table = _find_table(reader)
+    except csv.Error as error:
+        raise SpreadsheetError(
+            _(
+                "A quote is misplaced or left open on or before line %(number)d.",
+                number=reader.line_num,
+            )
+        ) from error
+    if table is None:
+        raise _create_header_error()
+    return table
+
+
+def _find_delimiter(text: str) -> str:
+    """Return the delimiter that splits one of the first lines into a roster's header."""
+    lines = islice(io.StringIO(text, newline=""), MAX_HEADER_ROW_NUMBER)
+    for line, delimiter in product(lines, _DELIMITERS):
+        if _match_header(line.split(delimiter)):
+            return delimiter
     raise _create_header_error()
 
 
@@ -106,14 +120,20 @@ def _create_header_error() -> SpreadsheetError:
 def _find_table(raw_rows: Iterator[list[str]]) -> Table | None:
     rows = enumerate(([_clean_cell(cell) for cell in row] for row in raw_rows), start=1)
     for _row_number, headers in islice(rows, MAX_HEADER_ROW_NUMBER):
-        columns = {
-            index: column for index, text in enumerate(headers) if (column := find_column(text))
-        }
-        if {column.field for column in columns.values()} >= _REQUIRED_FIELDS:
+        if columns := _match_header(headers):
             _reject_duplicate_columns(headers, columns)
             ignored = [text for index, text in enumerate(headers) if text and index not in columns]
             return Table(columns, ignored, len(headers), _collect_rows(rows, headers))
     return None
+
+
+def _match_header(cells: list[str]) -> dict[int, Column] | None:
+    columns = {
+        index: column
+        for index, text in enumerate(cells[:MAX_COLUMN_COUNT])
+        if (column := find_column(text))
+    }
+    return columns if {column.field for column in columns.values()} >= _REQUIRED_FIELDS else None
 
 
 def _reject_duplicate_columns(headers: list[str], columns: dict[int, Column]) -> None:
@@ -145,10 +165,9 @@ def _collect_rows(rows: _NumberedRows, headers: list[str]) -> list[tuple[int, li
 
 
 def _clean_cell(text: str) -> str:
-    if not text.isascii() or "\x00" in text:
-        text = unicodedata.normalize("NFC", text.translate(_INVISIBLE_CHARACTERS))
+    text = clean_line(text)
     # Exporters write ="00123" or '00123 to make Excel keep leading zeros.
     if text.startswith('="') and text.endswith('"'):
         text = text[2:-1]
-    text = " ".join(text.removeprefix("'").split())
+    text = text.removeprefix("'")
     return "" if text.lower() in _BLANK_MARKERS else text

@@ -15,10 +15,19 @@ from openpyxl.worksheet._read_only import ReadOnlyWorksheet
 
 from coldre.console.spreadsheet.errors import SpreadsheetError
 
+MAX_COLUMN_COUNT = 256
 MAX_UNCOMPRESSED_BYTES = 50 * 1024 * 1024
 
 # openpyxl has no exception type of its own for a damaged package.
-WORKBOOK_ERRORS = (zipfile.BadZipFile, zlib.error, ParseError, LookupError, OSError, ValueError)
+WORKBOOK_ERRORS = (
+    zipfile.BadZipFile,
+    TypeError,
+    zlib.error,
+    ParseError,
+    LookupError,
+    OSError,
+    ValueError,
+)
 
 _EXCEL_PRECISION_LIMIT = 10**15
 _DIGIT_MASK = re.compile(r'0+(?:(?:\\.|-|"[^"0]*")0+)*')
@@ -39,7 +48,7 @@ def _read_rows(sheet: ReadOnlyWorksheet) -> Iterator[list[str]]:
     # Some exporters declare a smaller size than the sheet has, which would drop rows.
     sheet.reset_dimensions()
     for row in sheet.iter_rows():
-        yield [_format_cell(cell) for cell in row]
+        yield [_format_cell(cell) for cell in row[:MAX_COLUMN_COUNT]]
 
 
 def _format_cell(cell: ReadOnlyCell | EmptyCell) -> str:

@@ -2,24 +2,25 @@
 
 let hasUnsavedInput = false;
 
-document.addEventListener('input', (event) => {
-  hasUnsavedInput ||= event.target.form?.hasAttribute('data-warn-unsaved') ?? false;
+document.addEventListener("input", (event) => {
+  hasUnsavedInput ||=
+    event.target.form?.hasAttribute("data-warn-unsaved") ?? false;
 });
 
-document.addEventListener('submit', (event) => {
-  if (event.target.hasAttribute('aria-busy')) {
+document.addEventListener("submit", (event) => {
+  if (event.target.hasAttribute("aria-busy")) {
     event.preventDefault();
-  } else if (event.target.method === 'post') {
-    event.target.setAttribute('aria-busy', 'true');
+  } else if (event.target.method === "post") {
+    event.target.setAttribute("aria-busy", "true");
     hasUnsavedInput = false;
   }
 });
 
-window.addEventListener('beforeunload', (event) => {
+window.addEventListener("beforeunload", (event) => {
   if (hasUnsavedInput) event.preventDefault();
 });
 
 // The back/forward cache restores a submitted form as it was left.
-window.addEventListener('pageshow', () => {
-  for (const form of document.forms) form.removeAttribute('aria-busy');
+window.addEventListener("pageshow", () => {
+  for (const form of document.forms) form.removeAttribute("aria-busy");
 });

@@ -10,11 +10,11 @@ from wtforms.validators import DataRequired
 
 from coldre.clubs.limits import MAX_BODY_LENGTH, MAX_NAME_LENGTH
 from coldre.clubs.models import FeedItem, FeedItemKind
+from coldre.clubs.text import clean_paragraphs
 from coldre.console.access import get_entity, get_entity_record
 from coldre.console.fields import (
     REQUIRED_MESSAGE,
     ConsoleForm,
-    clean_paragraphs,
     create_length_validator,
     create_radio_field,
     create_text_field,

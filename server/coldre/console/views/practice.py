@@ -16,8 +16,9 @@ from coldre.clubs.changes import plan_deletion, plan_save
 from coldre.clubs.dates import get_today
 from coldre.clubs.limits import MAX_NAME_LENGTH
 from coldre.clubs.models import Member, PracticeSession, RecordType
+from coldre.clubs.text import clean_line
 from coldre.console.access import get_entity, get_entity_record, save_changes
-from coldre.console.fields import ConsoleForm, clean_line, create_date_field
+from coldre.console.fields import ConsoleForm, create_date_field
 from coldre.console.paging import paginate
 from coldre.console.queries import MemberView, count_sessions, select_members
 from coldre.extensions import db

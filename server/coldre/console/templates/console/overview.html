@@ -3,7 +3,7 @@
 {% import "console/macros/roster.html" as roster %}
 
 {% block title %}{{ _("Overview") }}{% endblock %}
-{% block subtitle %}{{ get_today()|dateformat("full")|capitalize_first }}{% endblock %}
+{% block subtitle %}{{ get_today()|day("EEEE, d MMM y")|capitalize_first }}{% endblock %}
 {% block actions %}
 {% if counts.all %}
 {{ ui.link_button(_("New post"), url_for("console.entity.news.edit_item"), "megaphone") }}

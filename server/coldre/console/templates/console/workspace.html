@@ -53,7 +53,7 @@
         <h1>{{ self.title() }}</h1>
         <p class="muted">{% block subtitle %}{% endblock %}</p>
       </div>
-      {% if self.actions()|trim %}<div class="actions">{% block actions %}{% endblock %}</div>{% endif %}
+      <div class="actions">{% filter trim %}{% block actions %}{% endblock %}{% endfilter %}</div>
     </header>
     {{ ui.flashed_alerts() }}
     {% block content %}{% endblock %}

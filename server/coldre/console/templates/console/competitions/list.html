@@ -23,6 +23,7 @@
           <span class="caption">{{ competition.date|day("EEEE, d MMM y")|capitalize_first }} · {{ competition.place }}</span>
         </div>
       </div>
+      {{ ui.icon("chevron-right") }}
     </li>
     {% endfor %}
   </ul>

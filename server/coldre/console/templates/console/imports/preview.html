@@ -43,7 +43,7 @@
       <tr>
         <td class="compact" data-label="{{ _('Row') }}"><strong>{{ error.row_number }}</strong></td>
         <td class="compact" data-label="{{ _('Column') }}">{{ field_labels[error.field] if error.field else "—" }}</td>
-        <td data-label="{{ _('Value') }}"><span class="monospace">{{ (error.value if error.value is string else error.value|field_value(error.field))|truncate(60, true) or "—" }}</span></td>
+        <td class="wide value" data-label="{{ _('Value') }}"><span class="monospace">{{ (error.value if error.value is string else error.value|field_value(error.field))|truncate(60, true) or "—" }}</span></td>
         <td class="wide">{{ error.message }}</td>
       </tr>
       {% endfor %}

@@ -5,7 +5,7 @@
   {{ ui.avatar(member.name) }}
   <div>
     <a class="row-link" href="{{ member_url(member) }}">{{ member.name }}</a>
-    <span class="caption">{{ caption or member.email }}</span>
+    <span class="caption truncated">{{ caption or member.email }}</span>
   </div>
 </div>
 {% endmacro %}
@@ -28,7 +28,7 @@
 {% if required_count %}
 <span class="progress {{ 'complete' if session_count >= required_count }}">
   <svg aria-hidden="true"><rect width="{{ 100 * session_count // required_count }}%" height="100%" rx="3"/></svg>
-  {{ _("%(count)d of %(required)d", count=session_count, required=required_count) }}
+  <span>{{ _("%(count)d of %(required)d", count=session_count, required=required_count) }}</span>
 </span>
 {% else %}{{ session_count }}{% endif %}
 {% endmacro %}
@@ -41,7 +41,7 @@
   <li>
     <span class="muted">{{ label }}:</span>
     {% if old is not none %}<del>{{ old|field_value(field) }}</del>{% endif %}
-    {% if old is not none and new is not none %}→{% endif %}
+    {{ "→" if old is not none and new is not none }}
     {% if new is not none %}<ins>{{ new|field_value(field) }}</ins>{% endif %}
   </li>
   {% endfor %}
@@ -66,7 +66,7 @@
 
 {# change is an audit entry or a planned change of an import. #}
 {% macro change_cells(member_name, change) %}
-<td><strong>{{ member_name }}</strong></td>
+<td class="name"><strong>{{ member_name }}</strong></td>
 <td class="compact wide">
   {{ change_badge(change.record_type, change.action) }}
   {% if change.serial and change.action == "updated" %}<p class="caption monospace">{{ change.serial }}</p>{% endif %}

@@ -18,6 +18,7 @@
         <div><dt>{{ _("Serial number") }}</dt><dd class="monospace">{{ firearm.serial }}</dd></div>
         <div><dt>{{ _("CRAF number") }}</dt><dd class="monospace">{{ firearm.registration_no or "—" }}</dd></div>
       </dl>
+      {{ ui.icon("chevron-right") }}
     </li>
     {% endfor %}
   </ul>

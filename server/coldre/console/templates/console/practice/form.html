@@ -19,7 +19,7 @@
     <li>
       <label class="identity">
         <input type="checkbox" name="member" value="{{ member.id }}" {{ "checked" if member in attendees }}>
-        <span><strong>{{ member.name }}</strong><span class="caption">{{ member.email }}</span></span>
+        <span><strong>{{ member.name }}</strong><span class="caption truncated">{{ member.email }}</span></span>
       </label>
       {{ roster.progress(session_counts[member.id]) }}
       {% if member.firearms %}
