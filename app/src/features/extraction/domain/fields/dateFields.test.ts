@@ -134,6 +134,7 @@ describe("issue date", () => {
     "Data de nascimento: 01/03/1980",
     "Local e data de nascimento\nVila Exemplo/SP, 01/03/1980",
     "Impresso em 01/03/2026 10:15",
+    "Evento   Data\nTreino   01/03/2026\nTreino   08/03/2026",
     "Data de ingresso\n1 de março de 2026",
     "Data da NF: 01/03/2026",
     "Data de emissão do CR: 01/03/2026",

@@ -124,6 +124,12 @@ test.each([
   ["Modelo:      Nº da Arma: KTR551919", { model: null }],
   ["Modelo: MD1 N", { model: "MD1 N" }],
   ["Veículo: marca Fiat, modelo Uno", { make: null, model: null }],
+  [
+    "Uma carabina, modelo 7022.\nFornecedor: Armaria Modelo Suposto",
+    { model: "7022" },
+  ],
+  ["Endereço: Avenida Marca Grande, 220", { make: null }],
+  ["Modelo Suposto Ltda.", { model: null }],
   ["Espécie: Garrucha", { firearmType: null }],
   [
     "Cadastro SINARM nº 2025/915592290-39",
@@ -150,6 +156,10 @@ test.each([
   [
     "table columns",
     "Espécie   Pistola   Pistola\nMarca     GLOCK     GLOCK\nSérie     ABC1234   ABC1235",
+  ],
+  [
+    "rows under unknown headers",
+    "Evento   SIGMA     Disparos\nTreino   2130945   60\nTreino   2130945   60\nTreino   1877412   50",
   ],
   ["blocks", "Tipo: Pistola   Marca: GLOCK\nTipo: Revólver   Marca: ROSSI"],
   [

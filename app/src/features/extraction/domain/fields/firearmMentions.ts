@@ -1,9 +1,8 @@
-import { getTextsToRight } from "../pairing/adjacent";
 import { cutAtSentenceEnd, getInlineText } from "../pairing/inline";
-import type { Pair } from "../pairing/pair";
+
 import { findTableRecords, type TableRecord } from "../pairing/tables";
 import type { Label } from "../text/labels";
-import type { Cell, Page } from "../text/page";
+import type { Cell } from "../text/page";
 import { type FirearmValues, readDescription } from "../values/descriptions";
 import { findProducts, isFirearm } from "../values/products";
 import { readFirearmValues } from "../values/readValue";
@@ -20,7 +19,7 @@ export interface Mention {
 
 const UNLABELLED_RANK = 2;
 const MAX_DESCRIPTION_LENGTH = 160;
-const BARE_SERIAL = /^[A-Z\d -]{6,12}$/;
+
 const CHECKBOX_START = /[([☐]/;
 
 export function findFirearmMentions({ page, pairs }: ParsedPage): Mention[] {
@@ -38,8 +37,8 @@ export function findFirearmMentions({ page, pairs }: ParsedPage): Mention[] {
   );
   return [
     ...records.filter(isFirearmRecord).flatMap(readRecord),
-    ...selectFirearmPairs(page, freePairs).flatMap((pair) =>
-      readPair(page, pair),
+    ...selectFirearmPairs(page, freePairs).map(({ label, text, isProse }) =>
+      toMention(label, text, isProse),
     ),
     ...page
       .filter((cell) => !excludedCells.has(cell))
@@ -62,19 +61,6 @@ function readRecord({ texts }: TableRecord): Mention[] {
   return [...texts]
     .filter(([label]) => !label.subject)
     .map(([label, text]) => toMention(label, text, false));
-}
-
-function readPair(page: Page, { label, cell, text, isProse }: Pair): Mention[] {
-  // A table with its labels on the left has a column for each firearm.
-  const [first, ...others] =
-    label.field === "serial" && label.isStandalone
-      ? getTextsToRight(page, cell)
-      : [];
-  const furtherSerials =
-    first === text ? others.filter((other) => BARE_SERIAL.test(other)) : [];
-  return [text, ...furtherSerials].map((value) =>
-    toMention(label, value, isProse),
-  );
 }
 
 function toMention(label: Label, text: string, isProse: boolean): Mention {

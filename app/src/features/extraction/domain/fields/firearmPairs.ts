@@ -16,6 +16,8 @@ interface Context {
   hasFirearm: boolean;
 }
 
+/** In characters. */
+const MAX_PRODUCT_DISTANCE = 60;
 const OF_AMMUNITION = /^ d[aeo]s? muni/;
 
 /** Drops the pairs that give the make or calibre of ammunition, or the SIGMA number of a shop. */
@@ -55,6 +57,8 @@ function advanceContext(context: Context, { label, text }: Pair): Context {
 function isAboutFirearm(page: Page, pair: Pair, context: Context): boolean {
   const { field, subject } = pair.label;
   if (field === "serial") return true;
+  if ((field === "make" || field === "model") && isOrdinaryWord(pair))
+    return false;
   if (field !== "registrationNo")
     return !context.isAboutOtherProduct && !followsOtherProduct(page, pair);
   if (subject) return subject === "craf";
@@ -64,6 +68,28 @@ function isAboutFirearm(page: Page, pair: Pair, context: Context): boolean {
     (context.hasFirearm || !isThirdPartySection) &&
     !followsThirdParty(page, pair)
   );
+}
+
+/** "Marca" and "modelo" also occur in names and sentences that have nothing to do with a firearm. */
+function isOrdinaryWord({ cell, label, isProse }: Pair): boolean {
+  if (!isProse || isListMarker(cell.folded.slice(0, label.start))) return false;
+  const index = cell.labels.indexOf(label);
+  const adjoinsFirearmLabel = [
+    cell.labels[index - 1],
+    cell.labels[index + 1],
+  ].some(
+    (other) =>
+      other &&
+      describesFirearm(other.field) &&
+      other.field !== "registrationNo",
+  );
+  const followsFirearm = findProducts(cell.words).some(
+    ({ meaning, end }) =>
+      isFirearm(meaning) &&
+      end < label.start &&
+      label.start - end < MAX_PRODUCT_DISTANCE,
+  );
+  return !adjoinsFirearmLabel && !followsFirearm;
 }
 
 /** Whether the last product named in the label's sentence or row is not a firearm. */

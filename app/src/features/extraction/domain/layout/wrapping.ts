@@ -1,4 +1,5 @@
 import { foldText } from "../text/words";
+import { TITLES } from "../vocabulary/documents";
 import {
   LINE_END_CONNECTORS,
   LINE_START_CONNECTORS,
@@ -19,6 +20,14 @@ const STARTS_WITH_LABEL = /^[^:,;]{1,40}:(?!\d\d)/;
 const STARTS_WITH_LIST_MARKER = /^(?:\d{1,2}\s?[.)–-]\s|[a-z]\)|[•*–-]\s)/;
 const ENDS_SENTENCE = /(?:[a-zà-ú]{4}|\d|\))[.!]$/i;
 const ENDS_WITH_NUMBER_WORD = /(?:^| )(?:n\.?[º°]|n[uú]mero)$/i;
+
+/** Consecutive words of the known titles, which can wrap anywhere. */
+const TITLE_WORD_PAIRS = new Set(
+  TITLES.flatMap(({ phrases }) => phrases).flatMap((phrase) => {
+    const words = phrase.split(" ");
+    return words.slice(1).map((word, index) => `${words[index]} ${word}`);
+  }),
+);
 
 interface Paragraph {
   box: TextBox;
@@ -112,6 +121,7 @@ function isBrokenPhrase(
   if (upperText.lastIndexOf("(") > upperText.lastIndexOf(")")) return true;
   if (/.[,/&]$/.test(upperText)) return true;
   if (STARTS_WITH_LABEL.test(lowerText)) return false;
+  if (TITLE_WORD_PAIRS.has(foldText(`${lastWord} ${firstWord}`))) return true;
   if (ENDS_WITH_NUMBER_WORD.test(upperText) && !/\d/.test(lowerText))
     return true;
   if (

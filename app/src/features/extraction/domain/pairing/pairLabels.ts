@@ -4,6 +4,7 @@ import { findKnownMake } from "../values/products";
 import { isValueFor } from "../values/readValue";
 
 import { getTextAbove, getTextBelow, getTextsToRight } from "./adjacent";
+import { findSecondValue } from "./furtherValues";
 import { getInlineText } from "./inline";
 import type { Pair } from "./pair";
 
@@ -30,16 +31,15 @@ export function pairLabels(page: Page): Pair[] {
       getOnlyDirection(options, vertical) && isSelfEvident(options, vertical),
   );
 
-  return allOptions.map((options) => {
+  return allOptions.flatMap((options): Pair[] => {
     const { cell, label, inlineText } = options;
     if (inlineText !== undefined)
-      return { cell, label, text: inlineText, isProse: !label.hasColon };
-    return {
-      cell,
-      label,
-      text: chooseText(options, vertical, references) ?? "",
-      isProse: false,
-    };
+      return [{ cell, label, text: inlineText, isProse: !label.hasColon }];
+    const firstText = chooseText(options, vertical, references) ?? "";
+    const secondText =
+      firstText && findSecondValue(page, cell, label, firstText);
+    const texts = secondText ? [firstText, secondText] : [firstText];
+    return texts.map((text) => ({ cell, label, text, isProse: false }));
   });
 }
 

@@ -14,6 +14,7 @@ const NAME_END =
 const UNKNOWN_LABEL = /\s(?:[A-Za-zÀ-ú.]+ d[eoa] )?[A-Za-zÀ-ú.]+ ?:.*$/i;
 const PROSE_WORD = / (?!(?:d[eoa]s?|e|&) [A-ZÀ-Ú]|mm\b)[a-zà-ú]+(?![\w-])/;
 const TRAILING_SEPARATOR = /(?:[\s,;:|/(_–—-]|\.{2,}| (?:e|de|do|com|and)$)+$/;
+const COMPANY_SUFFIX = /\b(?:ltda|eireli)\b/i;
 const ABBREVIATION = /\b(?:[A-Z]|ltda|cia|inc|co|ltd|corp)\.$/i;
 
 /** A make or a model. In prose, the name ends at the first lower-case word. */
@@ -37,6 +38,11 @@ export function readName(text: string, isProse: boolean): string | null {
 export function readMake(text: string, isProse: boolean): string | null {
   const name = readName(text, isProse);
   return name && /^[A-Za-zÀ-ú]/.test(name) && !/\d{3}/.test(name) ? name : null;
+}
+
+export function readModel(text: string, isProse: boolean): string | null {
+  const name = readName(text, isProse);
+  return name && !COMPANY_SUFFIX.test(name) ? name : null;
 }
 
 function isPlausibleName(name: string): boolean {

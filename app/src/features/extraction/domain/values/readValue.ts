@@ -4,7 +4,7 @@ import type { FirearmField } from "../vocabulary/labels";
 import { readCalibre } from "./calibres";
 import { type FirearmValues, readDescription } from "./descriptions";
 import { readIdentifier, readRegistrationNo, readSerial } from "./identifiers";
-import { readMake, readName } from "./names";
+import { readMake, readModel } from "./names";
 import { readEventDate, readValidity } from "./periods";
 import { readProduct } from "./products";
 
@@ -14,7 +14,7 @@ const FIREARM_READERS: Record<
 > = {
   firearmType: readProduct,
   make: readMake,
-  model: readName,
+  model: readModel,
   calibre: readCalibre,
   serial: readSerial,
   registrationNo: readRegistrationNo,
