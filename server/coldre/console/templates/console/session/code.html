@@ -7,7 +7,7 @@
 {% block content %}
 <form class="stack" method="post" novalidate>
   {{ forms.csrf_input() }}
-  {{ forms.input(form.code, "code", inputmode="numeric", autocomplete="one-time-code", autofocus=true) }}
+  {{ forms.input(form.code, "code", value="", inputmode="numeric", autocomplete="one-time-code", autofocus=true) }}
   <button class="button primary">{{ _("Sign in") }}</button>
 </form>
 <form class="actions" method="post" action="{{ url_for('.request_code') }}">
