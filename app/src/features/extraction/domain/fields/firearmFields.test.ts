@@ -130,6 +130,23 @@ test.each([
   ],
   ["Endereço: Avenida Marca Grande, 220", { make: null }],
   ["Modelo Suposto Ltda.", { model: null }],
+  [
+    "Arma: Pistola   Calibre: 9mm\nNão autoriza o porte de fuzil de calibre 12.",
+    { firearmType: "pistol", calibre: "9mm" },
+  ],
+  [
+    "Modelo: G19   Série: ABCD123\nFormulário modelo 4, impresso em papel da série 2026A",
+    { model: "G19", serial: "ABCD123" },
+  ],
+  [
+    "Qtd   Descrição\n1     Pistola calibre 9mm, marca Taurus, modelo GX4\n2     Carregador Taurus modelo GX4 13 tiros",
+    { model: "GX4" },
+  ],
+  [
+    "Espécie: Volume   Marca: Frágil\nDescrição: REVOLVER TAURUS RT 85S",
+    { make: "TAURUS" },
+  ],
+  ["Nº de série: ABC1234 e ABC1235", { serial: null }],
   ["Espécie: Garrucha", { firearmType: null }],
   [
     "Cadastro SINARM nº 2025/915592290-39",

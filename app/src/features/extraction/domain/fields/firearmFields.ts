@@ -16,16 +16,16 @@ import type { ParsedDocument } from "./parsedDocument";
 export function extractFirearm(document: ParsedDocument): ExtractedFirearm {
   const mentions = document.pages.flatMap(findFirearmMentions);
   if (listsSeveralFirearms(mentions)) return EMPTY_FIREARM;
-  const choose = (field: FirearmField): string | null =>
+  const chooseField = (field: FirearmField): string | null =>
     chooseValue(getCandidates(mentions, field));
-  const product = choose("firearmType");
+  const product = chooseField("firearmType");
   return {
     firearmType: FIREARM_TYPES.find((type) => type === product) ?? null,
-    make: choose("make"),
-    model: choose("model"),
-    calibre: choose("calibre"),
-    serial: choose("serial"),
-    registrationNo: choose("registrationNo"),
+    make: chooseField("make"),
+    model: chooseField("model"),
+    calibre: chooseField("calibre"),
+    serial: chooseField("serial"),
+    registrationNo: chooseField("registrationNo"),
   };
 }
 
@@ -37,17 +37,19 @@ function getCandidates(mentions: Mention[], field: FirearmField): Candidate[] {
 }
 
 function listsSeveralFirearms(mentions: Mention[]): boolean {
-  const serialCount = getCandidates(mentions, "serial").length;
   const hasSeveral = (field: FirearmField): boolean =>
     countDistinctValues(getBestCandidates(getCandidates(mentions, field))) > 1;
-  return (
-    countDistinctValues(getCandidates(mentions, "firearmType")) > 1 ||
-    hasSeveral("serial") ||
-    hasSeveral("model") ||
-    ((hasSeveral("make") ||
-      hasSeveral("calibre") ||
-      hasSeveral("registrationNo")) &&
-      serialCount === 0) ||
-    (hasSeveral("make") && hasSeveral("calibre"))
+  const serialCount = countDistinctValues(getCandidates(mentions, "serial"));
+  const specificTypes = getCandidates(
+    mentions.filter(({ isSpecific }) => isSpecific),
+    "firearmType",
   );
+  if (serialCount > 1 || countDistinctValues(specificTypes) > 1) return true;
+  if (hasSeveral("firearmType") || hasSeveral("model")) return true;
+  // One firearm can have two calibres, two spellings of its make, or a number in both registries.
+  return serialCount === 1
+    ? hasSeveral("make") && hasSeveral("calibre")
+    : hasSeveral("make") ||
+        hasSeveral("calibre") ||
+        hasSeveral("registrationNo");
 }

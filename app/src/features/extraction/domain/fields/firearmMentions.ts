@@ -6,7 +6,7 @@ import type { Cell } from "../text/page";
 import { type FirearmValues, readDescription } from "../values/descriptions";
 import { findProducts, isFirearm } from "../values/products";
 import { readFirearmValues } from "../values/readValue";
-import { isFirearmField } from "../vocabulary/labels";
+import { type FirearmField, isFirearmField } from "../vocabulary/labels";
 
 import { selectFirearmPairs } from "./firearmPairs";
 import type { ParsedPage } from "./parsedDocument";
@@ -15,9 +15,13 @@ import type { ParsedPage } from "./parsedDocument";
 export interface Mention {
   values: FirearmValues;
   rank: number;
+  /** False where the words may be about firearms in general: "não autoriza fuzil de calibre 12". */
+  isSpecific: boolean;
 }
 
-const UNLABELLED_RANK = 2;
+/** A form's field outranks a sentence, which may be a note or the name of a club. */
+const PROSE_PENALTY = 2;
+const UNLABELLED_RANK = 4;
 const MAX_DESCRIPTION_LENGTH = 160;
 
 const CHECKBOX_START = /[([☐]/;
@@ -67,7 +71,10 @@ function toMention(label: Label, text: string, isProse: boolean): Mention {
   const isUnlabelled = label.field === "description" && !label.parts;
   return {
     values: readFirearmValues(label, text, isProse),
-    rank: isUnlabelled ? UNLABELLED_RANK : label.rank,
+    rank: isUnlabelled
+      ? UNLABELLED_RANK
+      : label.rank + (isProse ? PROSE_PENALTY : 0),
+    isSpecific: !isProse,
   };
 }
 
@@ -88,22 +95,29 @@ function readDescriptions(cell: Cell): Mention[] {
     );
     const clause = cutAtSentenceEnd(cell.text.slice(start, end));
     const values = readDescription(clause);
+    const fields = getLabelledFields(cell, start, start + clause.length);
     const isSpecific =
-      values.make ??
-      values.calibre ??
-      hasLabelledValue(cell, start, start + clause.length);
-    return isOnlySpecies || isSpecific
-      ? [{ values, rank: UNLABELLED_RANK }]
+      isOnlySpecies ||
+      values.make !== undefined ||
+      fields.some((field) => field !== "calibre");
+    return isSpecific || values.calibre || fields.length > 0
+      ? [{ values, rank: UNLABELLED_RANK, isSpecific }]
       : [];
   });
 }
 
-function hasLabelledValue(cell: Cell, start: number, end: number): boolean {
-  return cell.labels.some(
-    (label) =>
-      label.start > start &&
-      label.start < end &&
-      isFirearmField(label.field) &&
-      getInlineText(cell, label) !== "",
-  );
+function getLabelledFields(
+  cell: Cell,
+  start: number,
+  end: number,
+): FirearmField[] {
+  return cell.labels
+    .filter(
+      (label) =>
+        label.start > start &&
+        label.start < end &&
+        getInlineText(cell, label) !== "",
+    )
+    .map(({ field }) => field)
+    .filter(isFirearmField);
 }

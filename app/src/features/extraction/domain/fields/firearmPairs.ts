@@ -4,7 +4,7 @@ import type { Pair } from "../pairing/pair";
 import { isListMarker } from "../text/labels";
 import type { Page } from "../text/page";
 import { findProducts, isFirearm, readProduct } from "../values/products";
-import { describesFirearm } from "../vocabulary/labels";
+import { describesFirearm, ORDINARY_WORDS } from "../vocabulary/labels";
 import type { Section } from "../vocabulary/sections";
 
 import { findAntecedent } from "./ownership";
@@ -45,7 +45,9 @@ function createContext(section: Section): Context {
 function advanceContext(context: Context, { label, text }: Pair): Context {
   if (label.field === "serial")
     return { ...context, isAboutOtherProduct: false, hasFirearm: true };
-  const product = label.field === "firearmType" ? readProduct(text) : null;
+  const namesProduct =
+    label.field === "firearmType" || label.field === "description";
+  const product = namesProduct ? readProduct(text) : null;
   if (!product) return context;
   return {
     ...context,
@@ -56,9 +58,8 @@ function advanceContext(context: Context, { label, text }: Pair): Context {
 
 function isAboutFirearm(page: Page, pair: Pair, context: Context): boolean {
   const { field, subject } = pair.label;
+  if (isOrdinaryWord(pair)) return false;
   if (field === "serial") return true;
-  if ((field === "make" || field === "model") && isOrdinaryWord(pair))
-    return false;
   if (field !== "registrationNo")
     return !context.isAboutOtherProduct && !followsOtherProduct(page, pair);
   if (subject) return subject === "craf";
@@ -70,9 +71,14 @@ function isAboutFirearm(page: Page, pair: Pair, context: Context): boolean {
   );
 }
 
-/** "Marca" and "modelo" also occur in names and sentences that have nothing to do with a firearm. */
+/** "Marca", "modelo" and "série" also occur in names and sentences that have nothing to do with a firearm. */
 function isOrdinaryWord({ cell, label, isProse }: Pair): boolean {
-  if (!isProse || isListMarker(cell.folded.slice(0, label.start))) return false;
+  if (
+    !isProse ||
+    !ORDINARY_WORDS.has(cell.folded.slice(label.start, label.end))
+  )
+    return false;
+  if (isListMarker(cell.folded.slice(0, label.start))) return false;
   const index = cell.labels.indexOf(label);
   const adjoinsFirearmLabel = [
     cell.labels[index - 1],

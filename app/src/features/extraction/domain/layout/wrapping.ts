@@ -146,11 +146,9 @@ function isProseContinuation(
   const isFieldRow =
     STARTS_WITH_LABEL.test(upperText) && !/, [a-zà-ú]/.test(upperText);
   if (/^[a-zà-ú]/.test(lowerText)) return isProse;
-  // With other text to its left, a short line is the next value of a form, not the paragraph's end.
-  if (
-    !startsRow &&
-    !/ [a-zà-ú]{3}.* |\.$/.test(lowerText.replace(/\d.*\d/, ""))
-  )
-    return false;
+  // With other text to its left, a line is usually the next value of a form or a table.
+  const breaksMidClause =
+    /(?:,| [a-zà-ú]+)$/.test(upperText) && /[a-zà-ú]{3}|\.$/.test(lowerText);
+  if (!startsRow && !breaksMidClause) return false;
   return isProse && !isFieldRow && !STARTS_WITH_LABEL.test(lowerText);
 }

@@ -19,6 +19,8 @@ const FOREIGN_FORMATS = [
   /^\d{2}\.\d{3}\.\d{3}\/\d{4}-\d{2}$/,
   /^(?:DE|DO|DA|EM|CPF|CNPJ|RG|CEP|NR|ADT|SEI|LEI) /,
 ];
+const SERIAL_LIST =
+  /^\W*[A-Z\d-]{6,}(?:[,;]| e| and)\s[A-Z]*-?\d[A-Z\d-]{4,}(?![./]\d)/;
 const MAX_LENGTH = 30;
 const MIN_SERIAL_LENGTH = 4;
 const MIN_REGISTRATION_DIGIT_COUNT = 4;
@@ -55,6 +57,7 @@ function startsWithDate(text: string): boolean {
 /** Shorter values are an invoice's series. */
 export function readSerial(text: string): string | null {
   const identifier = readIdentifier(text);
+  if (SERIAL_LIST.test(text)) return null;
   return identifier && identifier.length >= MIN_SERIAL_LENGTH
     ? identifier
     : null;

@@ -140,7 +140,7 @@ export const SUBJECT_NOUNS: Record<Subject, string[]> = {
     documento de identidade, carteira de identidade, cedula de identidade, doc identidade`),
   accreditation: parseList(`
     credenciamento, credencial, credenciado, credenciada, portaria de credenciamento,
-    alvara, certificado de regularidade, ctf, apolice, seguro, accreditation, insurance`),
+    alvara, anuidade, certificado de regularidade, ctf, apolice, seguro, accreditation, insurance`),
   thirdParty: parseList(`
     instrutor, instrutora, avaliador, avaliadora, psicologo, psicologa, armeiro, fornecedor, vendedor,
     loja, clube, entidade, empresa, transportadora, supplier, dealer, seller, instructor, club,

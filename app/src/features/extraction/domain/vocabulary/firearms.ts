@@ -17,7 +17,7 @@ export const PRODUCT_NOUNS: Record<Product, string[]> = {
     ammunition, cartridges, rounds`),
   accessory: parseList(`
     acessorio, acessorios, carregador, carregadores, luneta, mira, coldre, maleta, estojo, estojos, cofre,
-    kit, magazine, scope, holster`),
+    kit, caixa, caixas, volume, volumes, magazine, scope, holster`),
   vehicle: parseList("veiculo, automovel, vehicle"),
 };
 

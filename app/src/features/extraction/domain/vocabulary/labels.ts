@@ -41,6 +41,11 @@ export const ISSUE_RANKS = {
   validFrom: 5,
 };
 
+/** Labels that a sentence can also use in their ordinary sense. */
+export const ORDINARY_WORDS = new Set(
+  parseList("marca, modelo, mod, serie, fabricante, make, model, brand"),
+);
+
 function withFirearmNoun(list: string): string[] {
   return parseList(list).flatMap((phrase) => [
     phrase,
@@ -76,7 +81,7 @@ export const LABELS: LabelDefinition[] = [
       ...parseList(`
         prazo de validade, periodo de validade, prazo de vigencia, periodo de vigencia, valido, valida,
         valido ate, valida ate, validade ate, vigente, vigente ate, vence, vencendo, expira, expirando,
-        vigorara, vale ate, valera, expires, expires on, valid, valid until, valid to, valid through, valid thru, validity,
+        vigorara, vale ate, valera, expires, expiring, expires on, valid, valid until, valid to, valid through, valid thru, validity,
         validity period, period of validity, exp date, vence em, expira em`),
     ],
   },

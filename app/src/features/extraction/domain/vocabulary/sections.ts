@@ -26,7 +26,7 @@ export const SECTION_HEADINGS: Record<Section, string[]> = {
     avaliador, avaliadora, instrutor, instrutora, instrutor de armamento e tiro, iat, examinador,
     psicologo, psicologa, armeiro, responsavel tecnico, profissional, credenciamento, examiner, instructor`),
   otherProduct: parseList(
-    "municao, municoes, insumos, acessorios, veiculo, ammunition, accessories, vehicle",
+    "municao, municoes, insumos, acessorios, veiculo, volumes transportados, transportador volumes transportados, ammunition, accessories, vehicle",
   ),
   cr: parseList("certificado de registro, cr"),
   invoice: parseList("nota fiscal"),
