@@ -1,10 +1,13 @@
 import { randomUUID } from "node:crypto";
 
 import type { PreviewApp } from "../browser/PreviewApp";
+import { submitSignIn } from "../browser/signIn";
 
 import type { Scene } from "./scene";
 import { attachFile, createPermitPdf, openNewDocumentForm } from "./steps";
 
+const PERMIT_NUMBER = "2027000163";
+const TOAST_DURATION_MS = 3000;
 const CORS_HEADERS = { "Access-Control-Allow-Origin": "*" };
 
 /** Scenes share one server, and a purchase belongs to one account. */
@@ -21,21 +24,12 @@ async function submitEmail(app: PreviewApp, email: string): Promise<void> {
   await app.tap(app.t("account.email.submit"));
 }
 
-async function submitCode(app: PreviewApp, email: string): Promise<void> {
-  await submitEmail(app, email);
-  await app.waitFor(app.t("account.code.title"));
-  const response = await app.page.request.get(`${app.apiUrl}/dev/code`, {
-    params: { email },
-  });
-  const { code } = (await response.json()) as { code: string };
-  await app.fill(app.t("account.code.label"), code);
-}
-
 async function signIn(
   app: PreviewApp,
   status: "synced" | "planRequired" = "synced",
 ): Promise<void> {
-  await submitCode(app, createEmail());
+  await openSignIn(app);
+  await submitSignIn(app, createEmail());
   await app.tap(app.t("account.signedIn"));
   await app.waitFor(app.t(`sync.status.${status}`));
 }
@@ -46,6 +40,7 @@ async function addPermit(app: PreviewApp): Promise<void> {
   await attachFile(app, await createPermitPdf());
   await app.waitFor(app.t("extraction.accept"));
   await app.tap(app.t("common.save"));
+  await app.tap(new RegExp(PERMIT_NUMBER));
 }
 
 async function syncWithStatus(app: PreviewApp, status: number): Promise<void> {
@@ -90,9 +85,10 @@ export const scenes: Scene[] = [
       await app.tap(app.t("account.signOut.action"));
       await app.waitFor(app.t("account.signOut.title"));
       await app.tap(app.t("account.signOut.action"));
-      await app.tap(app.t("account.signOut.done"));
-      await submitCode(app, createEmail());
+      await openSignIn(app);
+      await submitSignIn(app, createEmail());
       await app.tap(app.t("account.switch.replace"));
+      await app.page.waitForTimeout(TOAST_DURATION_MS);
     },
   },
   { name: "account-synced", needsApi: true, arrange: (app) => signIn(app) },

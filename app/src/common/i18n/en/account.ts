@@ -23,7 +23,7 @@ export const account = {
     label: "6-digit code",
     checking: "Checking the code",
     resend: "Send a new code",
-    resendIn: "Send a new code in {{seconds}} s",
+    resendIn: "You can ask for a new code in {{seconds}}\u00a0s",
     resent: "New code sent",
     changeEmail: "Use another email",
   },

@@ -27,7 +27,7 @@ export const account: Translation<typeof source> = {
     label: "Código de 6 dígitos",
     checking: "Conferindo o código",
     resend: "Enviar novo código",
-    resendIn: "Enviar novo código em {{seconds}} s",
+    resendIn: "Você pode pedir outro código em {{seconds}}\u00a0s",
     resent: "Novo código enviado",
     changeEmail: "Usar outro e-mail",
   },

@@ -17,6 +17,7 @@ import {
   type AccountFailure,
 } from "../services/accountFailure";
 import type { AccountSwitch } from "../services/accountService";
+import { useSignInStyles } from "../styles/useSignInStyles";
 
 import { CodeInput } from "./CodeInput";
 import { FailureBanner } from "./FailureBanner";
@@ -35,6 +36,7 @@ export function CodeStep({
   onVerified,
   onChangeEmail,
 }: Props): ReactNode {
+  const styles = useSignInStyles();
   const { t } = useTranslation();
   const { account, platform } = useServices();
   const requestCode = useRequestCode();
@@ -102,16 +104,17 @@ export function CodeStep({
         />
       )}
       <View>
-        <Button
-          variant="tonal"
-          label={
-            secondsLeft > 0
-              ? t("account.code.resendIn", { seconds: secondsLeft })
-              : t("account.code.resend")
-          }
-          disabled={secondsLeft > 0}
-          onPress={resendCode}
-        />
+        {secondsLeft > 0 ? (
+          <Text color="textMuted" centered style={styles.countdown}>
+            {t("account.code.resendIn", { seconds: secondsLeft })}
+          </Text>
+        ) : (
+          <Button
+            variant="tonal"
+            label={t("account.code.resend")}
+            onPress={resendCode}
+          />
+        )}
         <Button
           variant="text"
           label={t("account.code.changeEmail")}

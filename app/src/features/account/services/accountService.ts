@@ -15,6 +15,7 @@ import type { PlanService } from "@/features/plans/services/planService";
 import { getRecordKey } from "@/features/sync/domain/change";
 import { filterRecords } from "@/features/sync/domain/recordSets";
 import type { ChangeQueue } from "@/features/sync/services/changeQueue";
+import { pruneQueue } from "@/features/sync/services/pruneQueue";
 import type { Database } from "@/platform/databaseDriver";
 import type { Unsubscribe } from "@/platform/subscription";
 
@@ -134,6 +135,7 @@ export function createAccountService({
           : createRecordSet({}),
       );
       setOwner(session.user, "signedOut");
+      await pruneQueue({ changeQueue, repository });
     });
     await startSession(session);
   }

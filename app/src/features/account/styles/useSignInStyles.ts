@@ -10,6 +10,7 @@ export const useSignInStyles = createStylesHook(({ colors, isCompact }) => ({
     marginTop: isCompact ? 0 : spacing.lg,
     padding: isCompact ? spacing.lg : spacing.xl,
   },
+  countdown: { paddingVertical: spacing.md, fontVariant: ["tabular-nums"] },
   heading: { gap: spacing.sm },
   emblem: {
     alignSelf: "center",

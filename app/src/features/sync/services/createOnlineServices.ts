@@ -20,6 +20,7 @@ import { createLiveConnection, type LiveConnection } from "./liveConnection";
 import { createMediaClient } from "./mediaClient";
 import { createMediaTransfer, type MediaTransfer } from "./mediaTransfer";
 import { createPlanVerifier } from "./planVerifier";
+import { pruneQueue } from "./pruneQueue";
 import { createSyncEngine } from "./syncEngine";
 import { startSyncScheduler } from "./syncScheduler";
 import { createSyncService, type SyncService } from "./syncService";
@@ -65,7 +66,10 @@ export function createOnlineServices(local: Dependencies): OnlineServices {
     ...services,
     start() {
       mediaClient.removeAbandonedDownloads();
-      runInBackground("pruneQueue", engine.pruneQueue());
+      runInBackground(
+        "pruneQueue",
+        local.recordWriter.runExclusive(() => pruneQueue(local)),
+      );
       return combineSubscriptions([
         account.start(),
         startSyncScheduler({ ...dependencies, ...services, device }),

@@ -10,6 +10,7 @@ import { filterRecords } from "../domain/recordSets";
 
 import type { ChangeQueue } from "./changeQueue";
 import { mergePage } from "./pageMerger";
+import { pruneQueue } from "./pruneQueue";
 import { createSyncRequest } from "./wireFormat";
 
 const MAX_BATCH_SIZE = 500;
@@ -24,8 +25,6 @@ interface SyncResult {
 export interface SyncEngine {
   /** Pushes the queue and pulls until the server has no more. Not reentrant. */
   exchangeChanges(assertSession: SessionGuard): Promise<SyncResult>;
-  /** Drops the entries that a crash or a restore left without a record. */
-  pruneQueue(): Promise<void>;
 }
 
 interface Dependencies {
@@ -41,13 +40,6 @@ export function createSyncEngine({
   recordWriter,
   repository,
 }: Dependencies): SyncEngine {
-  async function pruneQueue(): Promise<void> {
-    const changes = await changeQueue.list();
-    await changeQueue.remove(
-      changes.filter(({ type, id }) => !repository[type].find(id)),
-    );
-  }
-
   /** Keeps the existing entries, whose changeId the server may have seen. */
   async function enqueueAllRecords(): Promise<void> {
     const queuedKeys = new Set((await changeQueue.list()).map(getRecordKey));
@@ -66,7 +58,7 @@ export function createSyncEngine({
 
   async function preparePass(assertSession: SessionGuard) {
     assertSession();
-    await pruneQueue();
+    await pruneQueue({ changeQueue, repository });
     const cursor = await changeQueue.getCursor();
     if (cursor === null) await enqueueAllRecords();
     return { cursor, references: await changeQueue.list() };
@@ -154,8 +146,5 @@ export function createSyncEngine({
     }
   }
 
-  return {
-    exchangeChanges,
-    pruneQueue: () => recordWriter.runExclusive(pruneQueue),
-  };
+  return { exchangeChanges };
 }
