@@ -4,6 +4,8 @@ from coldre.logs import create_formatter
 
 worker_class = "gthread"
 threads = 8
+# Longer than a load balancer's usual 60 s, so that it never reuses a connection as it closes.
+keepalive = 75
 # An invalid environment then stops gunicorn itself, with its message, before any worker starts.
 preload_app = True
 control_socket_disable = True

@@ -8,7 +8,7 @@ from uuid import UUID, uuid4
 from flask import Response
 from flask_jwt_extended import create_access_token, create_refresh_token, get_jwt
 from flask_jwt_extended import get_current_user as get_jwt_user
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from coldre.accounts.models import DeviceSession, User
@@ -17,6 +17,10 @@ from coldre.errors import ApiError, ErrorCode, render_http_error
 from coldre.extensions import db, jwt
 
 CONCURRENT_REFRESH_WINDOW = timedelta(seconds=60)
+# Built once: building a statement costs more than running this one.
+SELECT_SESSION_USER = (
+    select(User).join(DeviceSession).where(DeviceSession.id == bindparam("session_id"))
+)
 
 
 class Tokens(TypedDict):
@@ -97,9 +101,7 @@ def rotate_refresh_token(session_id: UUID, token_id: UUID) -> DeviceSession:
 
 @jwt.user_lookup_loader
 def find_token_user(_header: object, claims: dict[str, Any]) -> User | None:
-    return db.session.scalar(
-        select(User).join(DeviceSession).where(DeviceSession.id == UUID(claims["sid"]))
-    )
+    return db.session.scalar(SELECT_SESSION_USER, {"session_id": UUID(claims["sid"])})
 
 
 @jwt.expired_token_loader

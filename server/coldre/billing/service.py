@@ -3,7 +3,7 @@ from datetime import datetime
 from http import HTTPStatus
 
 from flask import current_app
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from coldre.accounts.models import User
@@ -19,6 +19,8 @@ from coldre.clubs.memberships import has_active_membership
 from coldre.errors import ApiError, ErrorCode
 from coldre.extensions import db
 
+SELECT_USER_PURCHASES = select(Purchase).filter_by(user_id=bindparam("user_id"), is_replaced=False)
+
 
 @dataclass(frozen=True)
 class Entitlement:
@@ -28,9 +30,7 @@ class Entitlement:
 
 def get_entitlement(user: User) -> Entitlement:
     """Run the billing check: find the longest-lasting plan that `user` qualifies for now."""
-    purchases = db.session.scalars(
-        select(Purchase).filter_by(user_id=user.id, is_replaced=False)
-    ).all()
+    purchases = db.session.scalars(SELECT_USER_PURCHASES, {"user_id": user.id}).all()
     for purchase in purchases:
         # A renewal must not read as a lapse until the periodic recheck finds it.
         if purchase.checked_at < purchase.expires_at <= get_current_time():

@@ -9,7 +9,7 @@ from jwt import PyJWTError
 from socketio import RedisManager
 
 from coldre.accounts.sessions import find_token_user
-from coldre.config import NETWORK_TIMEOUT_SECONDS
+from coldre.config import NETWORK_TIMEOUT_SECONDS, REDIS_OPTIONS
 from coldre.errors import ErrorCode
 from coldre.extensions import socketio
 
@@ -17,6 +17,11 @@ MAX_MESSAGE_BYTES = 4096
 
 
 def init_events(app: Flask) -> None:
+    url, channel = app.config["REDIS_URL"], f"{app.config['REDIS_KEY_PREFIX']}events"
+    # The publisher runs inside requests and needs a read timeout; the subscriber waits idle.
+    app.extensions["event_publisher"] = RedisManager(
+        url, channel, write_only=True, redis_options=REDIS_OPTIONS
+    )
     socketio.init_app(
         app,
         async_mode="threading",
@@ -25,9 +30,7 @@ def init_events(app: Flask) -> None:
         max_http_buffer_size=MAX_MESSAGE_BYTES,
         cors_allowed_origins=app.config["SOCKETIO_ALLOWED_ORIGINS"],
         client_manager=RedisManager(
-            app.config["REDIS_URL"],
-            channel=f"{app.config['REDIS_KEY_PREFIX']}events",
-            redis_options={"socket_connect_timeout": NETWORK_TIMEOUT_SECONDS},
+            url, channel, redis_options={"socket_connect_timeout": NETWORK_TIMEOUT_SECONDS}
         ),
     )
     socketio.on_event("connect", _authenticate_connection)

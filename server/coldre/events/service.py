@@ -2,11 +2,12 @@ from collections.abc import Collection
 from enum import StrEnum
 from uuid import UUID
 
+from flask import current_app
 from sqlalchemy import Uuid, any_, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from coldre.accounts.models import DeviceSession
-from coldre.extensions import db, socketio
+from coldre.extensions import db
 
 
 class Event(StrEnum):
@@ -30,4 +31,4 @@ def emit_event(
     rooms = [str(session_id) for session_id in session_ids if session_id != excluded_session_id]
     # An empty room list would broadcast to every client.
     if rooms:
-        socketio.emit(event, to=rooms)
+        current_app.extensions["event_publisher"].emit(event, None, to=rooms)

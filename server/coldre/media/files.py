@@ -10,6 +10,8 @@ from http import HTTPStatus
 from tempfile import TemporaryFile
 from typing import IO
 
+from werkzeug.exceptions import RequestEntityTooLarge
+
 from coldre.errors import ApiError, ErrorCode
 
 MAX_MEDIA_BYTES = 20 * 1024 * 1024
@@ -38,6 +40,8 @@ def receive_upload(stream: IO[bytes], sha256: str) -> Iterator[Upload]:
     with TemporaryFile() as file:
         shutil.copyfileobj(stream, file)
         size_bytes = file.tell()
+        if size_bytes > MAX_MEDIA_BYTES:
+            raise RequestEntityTooLarge
         file.seek(0)
         if hashlib.file_digest(file, "sha256").hexdigest() != sha256:
             raise ApiError(

@@ -36,7 +36,8 @@ def upload_media(sha256: str) -> dict[str, str]:
     require_paid_plan(user)
     # A slow upload must not hold a database connection.
     db.session.close()
-    request.max_content_length = MAX_MEDIA_BYTES
+    # Under gunicorn, Werkzeug refuses a body that reaches this length, not only a longer one.
+    request.max_content_length = MAX_MEDIA_BYTES + 1
     with receive_upload(request.stream, sha256) as upload:
         store_media(user.id, get_current_session_id(), upload)
     return {"remote_key": sha256}

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import Text, cast, select
+from sqlalchemy import Text, bindparam, cast, select
 
 from coldre.events.service import Event, emit_event
 from coldre.extensions import db
@@ -10,6 +10,17 @@ from coldre.sync.models import Record
 from coldre.sync.push import Change, RecordKey, apply_changes
 from coldre.sync.schemas import MAX_BATCH_SIZE
 from coldre.sync.state import format_cursor, get_state, lock_state, parse_cursor
+
+SELECT_PAGE = (
+    select(Record.collection, cast(Record.id, Text), Record.revision, Record.body)
+    .where(
+        Record.user_id == bindparam("user_id"),
+        Record.revision > bindparam("after"),
+        Record.revision <= bindparam("last"),
+    )
+    .order_by(Record.revision)
+    .limit(MAX_BATCH_SIZE + 1)
+)
 
 
 @dataclass(frozen=True)
@@ -44,13 +55,8 @@ def _fill_page(
     bodies: dict[RecordKey, str], user_id: UUID, after_revision: int, last_revision: int
 ) -> tuple[int, bool]:
     """Add records to `bodies` until it is full; return the last revision and if more remain."""
-    rows = db.session.execute(
-        select(Record.collection, cast(Record.id, Text), Record.revision, Record.body)
-        .where(
-            Record.user_id == user_id, Record.revision.between(after_revision + 1, last_revision)
-        )
-        .order_by(Record.revision)
-        .limit(MAX_BATCH_SIZE + 1)
+    rows = db.session.connection().execute(
+        SELECT_PAGE, {"user_id": user_id, "after": after_revision, "last": last_revision}
     )
     for collection, record_id, revision, body in rows.all():
         key = (collection, record_id)

@@ -4,6 +4,7 @@ import re
 from http import HTTPStatus
 from uuid import UUID
 
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from coldre.errors import ApiError, ErrorCode
@@ -11,6 +12,7 @@ from coldre.extensions import db
 from coldre.sync.models import SyncState
 
 CURSOR_PATTERN = re.compile(r"(?P<epoch>[0-9a-f]{32})\.(?P<revision>[0-9]{1,18})")
+SELECT_STATE = select(SyncState).filter_by(user_id=bindparam("user_id"))
 
 
 def lock_state(user_id: UUID) -> SyncState:
@@ -25,7 +27,7 @@ def lock_state(user_id: UUID) -> SyncState:
 
 
 def get_state(user_id: UUID) -> SyncState:
-    return db.session.get(SyncState, user_id) or lock_state(user_id)
+    return db.session.scalar(SELECT_STATE, {"user_id": user_id}) or lock_state(user_id)
 
 
 def format_cursor(state: SyncState, revision: int) -> str:
