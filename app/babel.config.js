@@ -18,6 +18,8 @@ module.exports = (api) => {
   api.cache(true);
   return {
     presets: ["babel-preset-expo"],
+    // Jest cannot run import().
+    env: { test: { plugins: ["dynamic-import-node"] } },
     plugins: [
       ["inline-import", { extensions: [".sql"] }],
       rejectPdfjsDynamicImport,

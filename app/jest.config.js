@@ -1,6 +1,6 @@
 const preset = require("jest-expo/jest-preset");
 
-const untranspiledPackages = ["color", "pdfjs-dist"];
+const untranspiledPackages = ["color", "pdfjs-dist", "fast-check", "pure-rand"];
 
 const createProject = (platform) => ({
   preset: `jest-expo/${platform}`,
@@ -20,6 +20,7 @@ const createProject = (platform) => ({
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
     pattern.replace("(?!(", `(?!(${untranspiledPackages.join("|")}|`),
   ),
+  setupFilesAfterEnv: ["<rootDir>/test/support/setupQueries.ts"],
   setupFiles: [
     "react-native-gesture-handler/jestSetup",
     "<rootDir>/test/support/setup.js",

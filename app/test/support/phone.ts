@@ -28,20 +28,23 @@ export function createPremiumPlatform(): FakePlatform {
   return platform;
 }
 
-export type SeedTask = (services: Services) => Promise<unknown>;
+export type SeedTask<Result = unknown> = (
+  services: Services,
+) => Promise<Result>;
 
 /** Sets the PIN and runs `seed` on the real services, with nothing rendered, then closes the app. */
-export async function seedPhone(
+export async function seedPhone<Result>(
   platform: FakePlatform,
-  seed?: SeedTask,
-): Promise<void> {
+  seed?: SeedTask<Result>,
+): Promise<Result | undefined> {
   const launch = await launchApp(platform);
   if (launch.status !== "ready")
     throw new Error(`Launch needs recovery: ${launch.cause}`);
   await launch.services.pin.setPin(PIN);
-  await seed?.(launch.services);
+  const result = await seed?.(launch.services);
   await launch.services.reminders.reconcile();
   launch.stop();
+  return result;
 }
 
 /** Resolves to the firearm's id. */
@@ -99,4 +102,25 @@ export async function addDocument(
     renewedDocumentIds: [],
     firearmDetails: {},
   });
+}
+
+/** The number of live rows in each record table. */
+export function countRows({ databaseDriver }: FakePlatform) {
+  const count = (table: string) =>
+    databaseDriver.connection
+      .prepare(`SELECT count(*) FROM ${table} WHERE NOT deleted`)
+      .pluck()
+      .get();
+  return {
+    firearms: count("firearms"),
+    documents: count("documents"),
+    attachments: count("attachments"),
+  };
+}
+
+export function listFiles(
+  { fileStore }: FakePlatform,
+  root: "documents" | "cache",
+): string[] {
+  return fileStore.listTree(fileStore.getUri(root, ""));
 }

@@ -57,3 +57,16 @@ export async function leaveAppFor(
   platform.clock.advance(durationMs);
   await setLifecycle(platform, "active");
 }
+
+/** Attaches the file that the platform's picker has been given. */
+export async function attachFrom(source: "Files" | "Gallery"): Promise<void> {
+  await press(
+    /Attach a PDF or photo|Attach another file|Fill from certificate/,
+  );
+  await press(new RegExp(`^${source}`));
+}
+
+export async function openPersonalDocumentForm(): Promise<void> {
+  await openTab("Documents");
+  await press("Add document");
+}

@@ -24,6 +24,9 @@ interface ContentProps {
   trailing?: ReactNode;
 }
 
+const getLabel = ({ title, description }: ContentProps) =>
+  description ? `${title}, ${description}` : title;
+
 function RowContent({
   title,
   description,
@@ -66,7 +69,11 @@ export function ListRow({
     );
   }
   return (
-    <Touchable onPress={runAction} style={[styles.row, layout.row]}>
+    <Touchable
+      aria-label={getLabel(content)}
+      onPress={runAction}
+      style={[styles.row, layout.row]}
+    >
       <RowContent
         trailing={<Icon name="chevron-right" size={22} color="textMuted" />}
         {...content}
@@ -108,6 +115,7 @@ export function ChoiceRow({
   return (
     <Touchable
       role={role}
+      aria-label={getLabel(content)}
       aria-checked={isChecked}
       onPress={runAction}
       style={[styles.row, layout.row]}
