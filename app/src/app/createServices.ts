@@ -1,6 +1,7 @@
 import type { i18n as I18n } from "i18next";
 
 import { createTodayService } from "@/common/dates/todayService";
+import { runBestEffort } from "@/common/logging";
 import { createRecordWriter } from "@/database/recordWriter";
 import { createAttachmentAnalyzer } from "@/features/attachments/services/attachmentAnalyzer";
 import { createAttachmentImporter } from "@/features/attachments/services/attachmentImporter";
@@ -102,7 +103,9 @@ export async function createServices({
   });
 
   function start(): Unsubscribe {
-    removeLeftoverFiles({ ...records, formDraft });
+    runBestEffort("removeLeftoverFiles", () =>
+      removeLeftoverFiles({ ...records, formDraft }),
+    );
     return combineSubscriptions([
       // The collection and the date come first, so that later listeners read current values.
       collection.start(),

@@ -12,3 +12,12 @@ export function runInBackground(
 ): void {
   task.catch((error: unknown) => logFailure(operation, error));
 }
+
+/** For a step whose failure must not fail the work around it. */
+export function runBestEffort(operation: string, step: () => void): void {
+  try {
+    step();
+  } catch (error) {
+    logFailure(operation, error);
+  }
+}

@@ -1,7 +1,7 @@
 import { Mutex } from "async-mutex";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { logFailure } from "@/common/logging";
+import { runBestEffort } from "@/common/logging";
 import type { Clock } from "@/platform/clock";
 
 import type { RecordRepository } from "./recordRepository";
@@ -51,19 +51,19 @@ export function createRecordWriter({
   function commit(write: () => void): void {
     const previousPaths = repository.listLocalPaths();
     write();
-    removeReleasedFiles(previousPaths);
-    store.setState(({ revision }) => ({ revision: revision + 1 }));
+    // The commit stands from here on, so neither step may report it as failed.
+    runBestEffort("removeReleasedFiles", () =>
+      removeReleasedFiles(previousPaths),
+    );
+    runBestEffort("announceCommit", () =>
+      store.setState(({ revision }) => ({ revision: revision + 1 })),
+    );
   }
 
   function removeReleasedFiles(previousPaths: Set<string>): void {
-    try {
-      const currentPaths = repository.listLocalPaths();
-      for (const path of previousPaths) {
-        if (!currentPaths.has(path)) attachmentStore.remove(path);
-      }
-    } catch (error) {
-      // The commit stands; the next start-up removes the files.
-      logFailure("removeReleasedFiles", error);
+    const currentPaths = repository.listLocalPaths();
+    for (const path of previousPaths) {
+      if (!currentPaths.has(path)) attachmentStore.remove(path);
     }
   }
 

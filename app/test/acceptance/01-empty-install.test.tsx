@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { renderApp } from "../support/renderApp";
-import { chooseOption, enterPin, press, typeText } from "../support/user";
+import { enterPin, press, typeText } from "../support/user";
 
 test("a new holder sets a PIN and adds a pistol, which Home shows as valid", async () => {
   await renderApp();
@@ -11,7 +11,7 @@ test("a new holder sets a PIN and adds a pistol, which Home shows as valid", asy
 
   expect(await screen.findByText("No firearms yet")).toBeOnTheScreen();
   await press("Add firearm");
-  await chooseOption("Type", "Pistol");
+  await press("Pistol", "radio");
   await typeText("Serial", "AB123");
   await press("Save");
   await screen.findByText("Present documents");

@@ -41,12 +41,17 @@ export function Card({ children, onPress, style }: Props): ReactNode {
 export function GradientCard({
   children,
   style,
-}: Omit<Props, "onPress">): ReactNode {
+  isMuted,
+}: Omit<Props, "onPress"> & { isMuted?: boolean }): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
     <LinearGradient
-      colors={[colors.gradientStart, colors.gradientEnd]}
+      colors={
+        isMuted
+          ? [colors.mutedGradientStart, colors.mutedGradientEnd]
+          : [colors.gradientStart, colors.gradientEnd]
+      }
       start={[0, 0]}
       end={[1, 1]}
       style={[styles.gradientCard, style]}

@@ -15,6 +15,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     marginVertical: -6,
   },
   target: {
+    maxWidth: "100%",
     minHeight: TOUCH_TARGET,
     justifyContent: "center",
     paddingVertical: spacing.xs,

@@ -13,7 +13,7 @@ import { Text } from "./Text";
 const styles = StyleSheet.create({
   dialog: {
     maxHeight: "90%",
-    marginHorizontal: spacing.lg,
+    marginHorizontal: spacing.xl,
     borderRadius: radii.summary,
   },
   content: {

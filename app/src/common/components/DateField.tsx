@@ -1,19 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, View } from "react-native";
-import { Modal, Portal } from "react-native-paper";
-import {
-  DatePickerModalContent,
-  enGB,
-  pt,
-  registerTranslation,
-} from "react-native-paper-dates";
+import { Keyboard, View } from "react-native";
 
-import {
-  toCalendarDate,
-  toLocalTime,
-  type CalendarDate,
-} from "../dates/calendarDate";
 import {
   insertDateSeparators,
   parseDateInput,
@@ -21,15 +9,8 @@ import {
 } from "../dates/dateInput";
 import { formatDate } from "../i18n/formatters";
 
-import { SafeArea } from "./Screen";
+import { CalendarSheet } from "./CalendarSheet";
 import { TextField, type TextFieldProps } from "./TextField";
-
-registerTranslation("en", enGB);
-registerTranslation("pt-BR", pt);
-
-const styles = StyleSheet.create({
-  fullScreen: { flex: 1, marginTop: 0, marginBottom: 0 },
-});
 
 interface Props extends TextFieldProps {
   /** The typed text, as `dateInputSchema` reads it. */
@@ -72,56 +53,13 @@ export function DateField({
           onPress: openCalendar,
         }}
       />
-      {isPicking && (
-        <Calendar
-          label={fieldProps.label}
-          date={date}
-          onClose={() => setIsPicking(false)}
-          onPick={(picked) => onChangeText(toDateInput(picked))}
-        />
-      )}
+      <CalendarSheet
+        isVisible={isPicking}
+        title={fieldProps.label}
+        date={date}
+        onDismiss={() => setIsPicking(false)}
+        onPick={(picked) => onChangeText(toDateInput(picked))}
+      />
     </View>
-  );
-}
-
-interface CalendarProps {
-  label: string;
-  date: CalendarDate | null;
-  onPick: (date: CalendarDate) => void;
-  onClose: () => void;
-}
-
-/** In Paper's portal: the library's own modal is native, and would cover the lock screen. */
-function Calendar({ label, date, onPick, onClose }: CalendarProps): ReactNode {
-  const { t, i18n } = useTranslation();
-  const [initialDate] = useState(date ? toLocalTime(date) : undefined);
-  return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={onClose}
-        style={styles.fullScreen}
-        contentContainerStyle={styles.fullScreen}
-      >
-        <SafeArea>
-          <DatePickerModalContent
-            mode="single"
-            locale={i18n.language}
-            label={label}
-            saveLabel={t("common.done")}
-            date={initialDate}
-            startYear={1950}
-            endYear={2100}
-            allowEditing={false}
-            disableSafeTop
-            onDismiss={onClose}
-            onConfirm={({ date: picked }) => {
-              if (picked) onPick(toCalendarDate(picked));
-              onClose();
-            }}
-          />
-        </SafeArea>
-      </Modal>
-    </Portal>
   );
 }

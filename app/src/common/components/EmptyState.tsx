@@ -4,13 +4,13 @@ import { View } from "react-native";
 import { createStylesHook } from "../theme/createStylesHook";
 import { layout } from "../theme/layout";
 import { useTheme } from "../theme/ThemeContext";
-import { radii, spacing } from "../theme/tokens";
+import { radii, spacing, toneColors, type Tone } from "../theme/tokens";
 
 import { FadeIn } from "./FadeIn";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 
-const useStyles = createStylesHook(({ colors, isCompact }) => ({
+const useStyles = createStylesHook(({ isCompact }) => ({
   container: {
     flexGrow: 1,
     gap: spacing.sm,
@@ -22,12 +22,10 @@ const useStyles = createStylesHook(({ colors, isCompact }) => ({
     aspectRatio: 1,
     marginBottom: spacing.md,
     borderRadius: radii.pill,
-    backgroundColor: colors.primaryContainer,
   },
-  message: { maxWidth: 340 },
+  message: { width: "100%", maxWidth: 340 },
   actions: {
     alignItems: "center",
-    gap: spacing.xs,
     marginTop: spacing.md,
     maxWidth: "100%",
   },
@@ -35,6 +33,7 @@ const useStyles = createStylesHook(({ colors, isCompact }) => ({
 
 interface Props {
   icon: IconName;
+  tone?: Tone;
   title: string;
   message: string;
   /** The buttons that say what to do next. */
@@ -44,16 +43,24 @@ interface Props {
 /** Fills a screen that is empty or has failed. */
 export function EmptyState({
   icon,
+  tone = "primary",
   title,
   message,
   children,
 }: Props): ReactNode {
   const styles = useStyles();
-  const { isCompact } = useTheme();
+  const { colors, isCompact } = useTheme();
+  const { foreground, background } = toneColors[tone];
   return (
     <FadeIn style={[styles.container, layout.centered]}>
-      <View style={[styles.circle, layout.centered]}>
-        <Icon name={icon} size={isCompact ? 44 : 64} />
+      <View
+        style={[
+          styles.circle,
+          layout.centered,
+          { backgroundColor: colors[background] },
+        ]}
+      >
+        <Icon name={icon} color={foreground} size={isCompact ? 44 : 64} />
       </View>
       <Text variant="heading" role="heading" centered>
         {title}

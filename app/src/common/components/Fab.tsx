@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { FAB } from "react-native-paper";
 
+import { useBottomInset } from "../hooks/useContentStyle";
 import { createStylesHook } from "../theme/createStylesHook";
 import { useTheme } from "../theme/ThemeContext";
 import { radii, spacing } from "../theme/tokens";
@@ -25,6 +26,7 @@ interface Props {
 export function Fab({ label, showsLabel, onPress }: Props): ReactNode {
   const styles = useStyles();
   const { colors, isCompact } = useTheme();
+  const bottomInset = useBottomInset();
   return (
     <FAB
       icon="plus"
@@ -32,7 +34,7 @@ export function Fab({ label, showsLabel, onPress }: Props): ReactNode {
       accessibilityLabel={label}
       color={colors.onPrimary}
       onPress={onPress}
-      style={styles.fab}
+      style={[styles.fab, { marginBottom: bottomInset }]}
     />
   );
 }

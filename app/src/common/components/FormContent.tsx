@@ -4,8 +4,8 @@ import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
 } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useBottomInset, useContentStyle } from "../hooks/useContentStyle";
 import { createStylesHook } from "../theme/createStylesHook";
 import { layout } from "../theme/layout";
 import { spacing } from "../theme/tokens";
@@ -28,21 +28,22 @@ interface Props {
 /** Scrolls the focused field clear of the keyboard and the footer. */
 export function FormContent({ children, footer }: Props): ReactNode {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const contentStyle = useContentStyle();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <>
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + spacing.xl}
-        contentContainerStyle={layout.content}
+        contentContainerStyle={footer ? layout.content : contentStyle}
         keyboardShouldPersistTaps="handled"
       >
         {children}
       </KeyboardAwareScrollView>
       {footer && (
-        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <KeyboardStickyView offset={{ opened: bottomInset }}>
           <View
-            style={styles.footer}
+            style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
             onLayout={(event) =>
               setFooterHeight(event.nativeEvent.layout.height)
             }

@@ -14,7 +14,7 @@ import { SelectField } from "./SelectField";
 import type { Option } from "./Sheet";
 import { TextField, type TextFieldProps } from "./TextField";
 
-interface BindingProps<Values extends FieldValues> {
+export interface BindingProps<Values extends FieldValues> {
   form: Pick<UseFormReturn<Values, unknown, unknown>, "control" | "setFocus">;
   name: Path<Values>;
   label: string;
@@ -24,14 +24,26 @@ interface BindingProps<Values extends FieldValues> {
   nextName?: Path<Values>;
 }
 
+interface FieldBinding {
+  fieldProps: {
+    label: string;
+    value: string;
+    error?: string;
+    isHighlighted: boolean;
+  };
+  inputProps: Partial<TextFieldProps> & {
+    onChangeText: (text: string) => void;
+  };
+}
+
 /** Binds a string field whose schema messages are keys of `common.validation`. */
-function useFieldBinding<Values extends FieldValues>({
+export function useFieldBinding<Values extends FieldValues>({
   form,
   name,
   label,
   filledValues,
   nextName,
-}: BindingProps<Values>) {
+}: BindingProps<Values>): FieldBinding {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control: form.control, name });
   const value: string = field.value;

@@ -21,12 +21,13 @@ const styles = StyleSheet.create({
 
 interface Props {
   title?: string;
+  subtitle?: string;
   /** Without it the header is a tab's, with a large title. */
   onBack?: () => void;
   actions?: ReactNode;
 }
 
-export function Header({ title, onBack, actions }: Props): ReactNode {
+export function Header({ title, subtitle, onBack, actions }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.header}>
@@ -46,6 +47,16 @@ export function Header({ title, onBack, actions }: Props): ReactNode {
             maxScale={1.3}
           >
             {title}
+          </Text>
+        )}
+        {!!subtitle && (
+          <Text
+            variant="caption"
+            color="textMuted"
+            numberOfLines={1}
+            maxScale={1.3}
+          >
+            {subtitle}
           </Text>
         )}
       </View>

@@ -17,6 +17,7 @@ import { Screen } from "./Screen";
 
 interface Props {
   title: string;
+  subtitle?: string;
   hasChanges: boolean;
   /** True while a file is being imported, which Save would leave out. */
   isSaveDisabled: boolean;
@@ -29,6 +30,7 @@ interface Props {
 /** A form screen that asks before discarding input, and keeps it when saving fails. */
 export function RecordForm({
   title,
+  subtitle,
   hasChanges,
   isSaveDisabled,
   onSave,
@@ -81,7 +83,7 @@ export function RecordForm({
   );
 
   return (
-    <Screen title={title}>
+    <Screen title={title} subtitle={subtitle}>
       <FormContent footer={footer}>{children}</FormContent>
       <ConfirmDialog
         isVisible={blockedAction !== null}

@@ -8,36 +8,39 @@ import { useTheme } from "../theme/ThemeContext";
 
 import { Header } from "./Header";
 
-interface SafeAreaProps {
-  /** A tab's screen ends at the tab bar, which pads the bottom itself. */
-  isTab?: boolean;
-  children: ReactNode;
-}
-
-/** The themed background, padded clear of the system bars. */
-export function SafeArea({ isTab, children }: SafeAreaProps): ReactNode {
+/** The themed background, padded clear of the status bar. Content scrolls under the home bar. */
+export function SafeArea({ children }: { children: ReactNode }): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const style = {
     backgroundColor: colors.background,
     paddingTop: insets.top,
-    paddingBottom: isTab ? 0 : insets.bottom,
   };
   return <View style={[layout.fill, style]}>{children}</View>;
 }
 
-interface Props extends SafeAreaProps {
+interface Props {
+  isTab?: boolean;
+  children: ReactNode;
+  subtitle?: string;
   title?: string;
   actions?: ReactNode;
 }
 
-/** A route's frame. `children` is a ScrollContent, a FormContent or a list with `layout.content`. */
-export function Screen({ title, actions, isTab, children }: Props): ReactNode {
+/** A route's frame. `children` is a ScrollContent, a FormContent or a list with useContentStyle. */
+export function Screen({
+  title,
+  subtitle,
+  actions,
+  isTab,
+  children,
+}: Props): ReactNode {
   const navigation = useNavigation();
   return (
-    <SafeArea isTab={isTab}>
+    <SafeArea>
       <Header
         title={title}
+        subtitle={subtitle}
         actions={actions}
         onBack={isTab ? undefined : () => navigation.goBack()}
       />

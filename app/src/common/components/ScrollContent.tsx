@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView, type ScrollViewProps } from "react-native";
 
-import { layout } from "../theme/layout";
+import { useContentStyle } from "../hooks/useContentStyle";
 
 export function ScrollContent({
   contentContainerStyle,
@@ -9,7 +9,7 @@ export function ScrollContent({
 }: ScrollViewProps): ReactNode {
   return (
     <ScrollView
-      contentContainerStyle={[layout.content, contentContainerStyle]}
+      contentContainerStyle={[useContentStyle(), contentContainerStyle]}
       keyboardShouldPersistTaps="handled"
       {...scrollProps}
     />

@@ -65,7 +65,6 @@ export function TextField({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const decoration = isHighlighted ? "auto-fix" : icon;
-  const note = error ?? hint;
   return (
     <View>
       <View>
@@ -100,16 +99,27 @@ export function TextField({
           {action && <IconButton {...action} color="textMuted" />}
         </View>
       </View>
-      {!!note && (
-        <Text
-          variant="caption"
-          color={error ? "expired" : "textMuted"}
-          aria-live="polite"
-          style={styles.note}
-        >
-          {note}
-        </Text>
-      )}
+      <FieldNote error={error} hint={hint} />
     </View>
+  );
+}
+
+export function FieldNote({
+  error,
+  hint,
+}: Pick<TextFieldProps, "error" | "hint">): ReactNode {
+  const styles = useStyles();
+  const note = error ?? hint;
+  return (
+    !!note && (
+      <Text
+        variant="caption"
+        color={error ? "expired" : "textMuted"}
+        aria-live="polite"
+        style={styles.note}
+      >
+        {note}
+      </Text>
+    )
   );
 }

@@ -29,6 +29,11 @@ export function countDays(from: CalendarDate, to: CalendarDate): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
+/** Whole calendar months. */
+export function countMonths(from: CalendarDate, to: CalendarDate): number {
+  return dayjs(to).diff(from, "month");
+}
+
 /** Returns null unless `text` is a real date in exactly one of the dayjs `formats`. */
 export function parseCalendarDate(
   text: string,

@@ -34,5 +34,10 @@ export function insertDateSeparators(text: string): string {
 /** An optional date field: text in, a calendar date or null out. */
 export const dateInputSchema = z
   .string()
-  .refine((text) => !text.trim() || parseDateInput(text), "dateInvalid")
+  .refine((text) => !text.trim() || parseDateInput(text), {
+    error: ({ input }) =>
+      /^\d\d\/\d\d\/\d{4}$/.test(String(input))
+        ? "dateNonexistent"
+        : "dateInvalid",
+  })
   .transform(parseDateInput);

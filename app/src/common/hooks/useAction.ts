@@ -21,17 +21,21 @@ export function useAction(action: Action): {
     setIsRunning(value);
   }
 
+  function showFailure(error: unknown): void {
+    logFailure("runAction", error);
+    showToast(t("common.actionFailed"), "error");
+  }
+
   function runAction(): void {
     if (isRunningRef.current) return;
-    const result = action();
-    if (!(result instanceof Promise)) return;
-    setRunning(true);
-    result
-      .catch((error: unknown) => {
-        logFailure("runAction", error);
-        showToast(t("common.actionFailed"), "error");
-      })
-      .finally(() => setRunning(false));
+    try {
+      const result = action();
+      if (!(result instanceof Promise)) return;
+      setRunning(true);
+      result.catch(showFailure).finally(() => setRunning(false));
+    } catch (error) {
+      showFailure(error);
+    }
   }
 
   return { runAction, isRunning };

@@ -16,7 +16,7 @@ export const layout = StyleSheet.create({
   },
   column: { gap: spacing.md },
   centered: { alignItems: "center", justifyContent: "center" },
-  /** The content container of a screen's scroll view or list. */
+  /** Screens take it through useContentStyle. */
   content: {
     flexGrow: 1,
     gap: spacing.md,
@@ -24,6 +24,4 @@ export const layout = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: spacing.xl,
   },
-  /** Lets the last item scroll clear of a floating button. */
-  clearOfFab: { paddingBottom: 96 },
 });

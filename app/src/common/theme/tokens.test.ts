@@ -21,6 +21,7 @@ const PAIRS: Pair[] = [
   ]),
   ["textMuted", "primaryContainer"],
   ["onPrimary", "primary"],
+  ["onGradientMuted", "mutedGradientStart"],
   ["onGradient", "gradientStart"],
   ["onGradientMuted", "gradientStart"],
 ];

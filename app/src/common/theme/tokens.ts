@@ -18,9 +18,12 @@ export const lightColors = {
   expiredBar: "#ef4444",
   gradientStart: "#7c3aed",
   gradientEnd: "#4c1d95",
+  mutedGradientStart: "#55627a",
+  mutedGradientEnd: "#334155",
   onGradient: "#ffffff",
   onGradientMuted: "#ede9fe",
   gradientOverlay: "rgba(255, 255, 255, 0.1)",
+  viewerCanvas: "#0f172a",
   scrim: "rgba(15, 23, 42, 0.5)",
 };
 

@@ -42,6 +42,7 @@ export const common = {
   },
   validation: {
     tooLong: "This is too long.",
+    dateNonexistent: "This date does not exist.",
     dateInvalid: "Enter a date as DD/MM/YYYY.",
     expiryBeforeIssue: "Expiry must be on or after the issue date.",
     kindRequired: "Choose the kind of document.",

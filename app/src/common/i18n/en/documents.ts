@@ -53,6 +53,8 @@ export const documents = {
     expired_other: "Expired",
   },
   remaining: {
+    months: "{{total}} months left",
+    years: "{{total}} years left",
     today: "Expires today",
     future_one: "{{count}} day left",
     future_other: "{{count, number}} days left",
@@ -79,7 +81,7 @@ export const documents = {
     "Archived. It keeps its files, but counts toward no status or reminder.",
   alsoAppliesTo: "Also applies to",
   alsoRenew: "Also renew for",
-  noOtherFirearms: "No other firearm",
+  noOtherFirearms: "Only this firearm",
   emptyPersonal: {
     title: "No personal documents yet",
     message:
@@ -112,7 +114,10 @@ export const documents = {
     position: "Page {{position}} of {{total}}",
     noFile: "No file is attached to this document.",
     problemsTitle: "Before you present",
-    problemsMessage: "These documents are missing or out of date in Coldre.",
+    problemsMessage_one: "One document is missing or out of date in Coldre.",
+    problemsMessage_other:
+      "{{count}} documents are missing or out of date in Coldre.",
+    continue: "Show documents",
     problems: {
       cr: {
         missing: "The licence certificate (CR) is missing.",

@@ -37,6 +37,8 @@ export const plans = {
     "Partner Premium starts once your purchase is verified. That needs an internet connection.",
   formerMember:
     "Partner Premium needs you to be signed in with an active club membership. The store keeps billing until you cancel the subscription there.",
+  termsOfUse: "Terms of use",
+  privacyPolicy: "Privacy policy",
   terms:
     "A subscription renews automatically until you cancel it in the store. If it ends, nothing is deleted.",
   locked: "Locked",

@@ -45,6 +45,7 @@ export const common: Translation<typeof source> = {
   },
   validation: {
     tooLong: "O texto é longo demais.",
+    dateNonexistent: "Esta data não existe.",
     dateInvalid: "Informe a data como DD/MM/AAAA.",
     expiryBeforeIssue: "A validade não pode ser anterior à emissão.",
     kindRequired: "Escolha o tipo de documento.",

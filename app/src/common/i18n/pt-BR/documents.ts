@@ -58,6 +58,8 @@ export const documents: Translation<typeof source> = {
     expired_zero: "Vencidos",
   },
   remaining: {
+    months: "Faltam {{total}} meses",
+    years: "Faltam {{total}} anos",
     today: "Vence hoje",
     future_one: "Falta {{count}} dia",
     future_other: "Faltam {{count, number}} dias",
@@ -85,7 +87,7 @@ export const documents: Translation<typeof source> = {
     "Arquivado. Os anexos são mantidos, mas ele não entra na situação nem nos lembretes.",
   alsoAppliesTo: "Vale também para",
   alsoRenew: "Renovar também para",
-  noOtherFirearms: "Nenhuma outra arma",
+  noOtherFirearms: "Somente esta arma",
   emptyPersonal: {
     title: "Nenhum documento pessoal",
     message: "Guarde aqui seu CR, porte, autorizações e laudos.",
@@ -118,7 +120,10 @@ export const documents: Translation<typeof source> = {
     position: "Página {{position}} de {{total}}",
     noFile: "Este documento não tem arquivo anexado.",
     problemsTitle: "Antes de apresentar",
-    problemsMessage: "Estes documentos estão ausentes ou vencidos no Coldre.",
+    problemsMessage_one: "Um documento está ausente ou vencido no Coldre.",
+    problemsMessage_other:
+      "{{count}} documentos estão ausentes ou vencidos no Coldre.",
+    continue: "Mostrar documentos",
     problems: {
       cr: {
         missing: "Falta o CR.",

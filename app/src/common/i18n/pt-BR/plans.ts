@@ -39,6 +39,8 @@ export const plans: Translation<typeof source> = {
     "O Premium Parceiro começa quando a compra for verificada. Isso exige conexão com a internet.",
   formerMember:
     "O Premium Parceiro exige entrar na conta com uma filiação ativa. A loja continua cobrando até você cancelar a assinatura por lá.",
+  termsOfUse: "Termos de uso",
+  privacyPolicy: "Política de privacidade",
   terms:
     "A assinatura é renovada automaticamente até ser cancelada na loja. Se ela terminar, nada é excluído.",
   locked: "Bloqueada",

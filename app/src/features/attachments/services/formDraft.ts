@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { logFailure } from "@/common/logging";
+import { runBestEffort } from "@/common/logging";
 import { createPrivateValue } from "@/database/privateValue";
 import type { Database } from "@/platform/databaseDriver";
 
@@ -49,7 +49,7 @@ export function createFormDraftService(database: Database): FormDraftService {
   const store = createStore(() => ({ abandonedDraft: storedDraft.get() }));
 
   function clearDraft(): void {
-    attemptWrite(() => storedDraft.remove());
+    runBestEffort("clearDraft", () => storedDraft.remove());
     store.setState({ abandonedDraft: null });
   }
 
@@ -57,7 +57,8 @@ export function createFormDraftService(database: Database): FormDraftService {
     store,
     clearDraft,
     async keepDraftDuring(draft, task) {
-      attemptWrite(() => storedDraft.set(draft));
+      // On a full disk the form still holds its input, and the import names the cause.
+      runBestEffort("saveDraft", () => storedDraft.set(draft));
       try {
         return await task();
       } finally {
@@ -65,13 +66,4 @@ export function createFormDraftService(database: Database): FormDraftService {
       }
     },
   };
-}
-
-/** On a full disk the form still holds its input, and the import names the cause. */
-function attemptWrite(write: () => void): void {
-  try {
-    write();
-  } catch (error) {
-    logFailure("writeFormDraft", error);
-  }
 }

@@ -1,4 +1,3 @@
-import { logFailure } from "@/common/logging";
 import type { RecordRepository } from "@/database/recordRepository";
 import type { Platform } from "@/platform/platform";
 
@@ -19,16 +18,11 @@ export function removeLeftoverFiles({
   platform,
   repository,
 }: Dependencies): void {
-  try {
-    attachmentStore.removeCopies();
-    platform.filePicker.removeAbandonedCopies();
-    const draftFiles = formDraft.store.getState().abandonedDraft?.files ?? [];
-    const draftPaths = draftFiles.flatMap(({ localPath }) => localPath ?? []);
-    attachmentStore.removeAllExcept(
-      new Set([...repository.listLocalPaths(), ...draftPaths]),
-    );
-  } catch (error) {
-    // A file that cannot be removed must not keep the holder from their documents.
-    logFailure("removeLeftoverFiles", error);
-  }
+  attachmentStore.removeCopies();
+  platform.filePicker.removeAbandonedCopies();
+  const draftFiles = formDraft.store.getState().abandonedDraft?.files ?? [];
+  const draftPaths = draftFiles.flatMap(({ localPath }) => localPath ?? []);
+  attachmentStore.removeAllExcept(
+    new Set([...repository.listLocalPaths(), ...draftPaths]),
+  );
 }

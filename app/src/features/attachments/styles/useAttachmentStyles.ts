@@ -8,5 +8,5 @@ export const useAttachmentStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.primary,
   },
   removeButton: { marginRight: -spacing.sm },
-  canvas: { flex: 1, overflow: "hidden", backgroundColor: colors.outline },
+  canvas: { flex: 1, overflow: "hidden", backgroundColor: colors.viewerCanvas },
 }));

@@ -20,7 +20,7 @@ export function DocumentHero({
 }): ReactNode {
   const { t } = useTranslation();
   return (
-    <GradientCard>
+    <GradientCard isMuted={document.archived}>
       <View style={layout.row}>
         <View style={layout.grow}>
           <Text variant="overline" color="onGradientMuted" numberOfLines={2}>

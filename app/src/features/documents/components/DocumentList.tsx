@@ -5,6 +5,7 @@ import { FlatList, View } from "react-native";
 import { Card } from "@/common/components/Card";
 import { Icon } from "@/common/components/Icon";
 import { Text } from "@/common/components/Text";
+import { useContentStyle } from "@/common/hooks/useContentStyle";
 import { layout } from "@/common/theme/layout";
 import type { DocumentGroup } from "@/features/firearms/domain/collection";
 
@@ -30,6 +31,7 @@ export function DocumentList({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useDocumentStyles();
+  const contentStyle = useContentStyle({ hasFab: true });
   const [isArchiveOpen, setIsArchiveOpen] = useState(false);
   const rows = [
     ...active,
@@ -68,7 +70,7 @@ export function DocumentList({
         header ? <View style={layout.column}>{header}</View> : undefined
       }
       ListEmptyComponent={emptyState}
-      contentContainerStyle={[layout.content, layout.clearOfFab]}
+      contentContainerStyle={contentStyle}
     />
   );
 }

@@ -43,6 +43,6 @@ test("the expiry can be the issue date", () => {
 
 test("an impossible date is an error, not an empty date", () => {
   expect(listErrors({ expiryDate: "31/02/2027" })).toEqual([
-    "expiryDate: dateInvalid",
+    "expiryDate: dateNonexistent",
   ]);
 });

@@ -1,17 +1,28 @@
 import type { TFunction } from "i18next";
 
-import { countDays, type CalendarDate } from "@/common/dates/calendarDate";
+import {
+  countDays,
+  countMonths,
+  type CalendarDate,
+} from "@/common/dates/calendarDate";
 import { formatDate } from "@/common/i18n/formatters";
 import type { DocumentEntry } from "@/features/firearms/domain/collection";
 import { getFirearmName } from "@/features/firearms/domain/firearmText";
 
-/** "10 days left", "Expires today" or "Expired 4 days ago". */
+/** "2 years left", "10 days left", "Expires today" or "Expired 4 days ago". */
 export function describeRemainingDays(
   t: TFunction,
   expiryDate: CalendarDate | null,
   today: CalendarDate,
 ): string {
   if (!expiryDate) return t("documents.noExpiry");
+  const monthCount = countMonths(today, expiryDate);
+  if (monthCount >= 24)
+    return t("documents.remaining.years", {
+      total: Math.floor(monthCount / 12),
+    });
+  if (monthCount >= 12)
+    return t("documents.remaining.months", { total: monthCount });
   const dayCount = countDays(today, expiryDate);
   if (dayCount === 0) return t("documents.remaining.today");
   return t(

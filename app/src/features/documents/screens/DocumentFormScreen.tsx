@@ -11,6 +11,7 @@ import { AttachmentRow } from "@/features/attachments/components/AttachmentRow";
 import { FormFileList } from "@/features/attachments/components/FormFileList";
 import { FilledFieldsBanner } from "@/features/extraction/components/FilledFieldsBanner";
 import { FirearmFindings } from "@/features/extraction/components/FirearmFindings";
+import { getFirearmName } from "@/features/firearms/domain/firearmText";
 import { ReminderSchedule } from "@/features/reminders/components/ReminderSchedule";
 
 import { FirearmChooser } from "../components/FirearmChooser";
@@ -24,7 +25,7 @@ export function DocumentFormScreen({
   const { t } = useTranslation();
   const state = useDocumentForm(route.params);
   const { form, autofill, formFiles, savedAttachments } = state;
-  const { original, renewed, kinds, copyCandidates, renewedCopies } =
+  const { original, renewed, firearm, kinds, copyCandidates, renewedCopies } =
     state.target;
   const [kind, expiryDate] = useWatch({
     control: form.control,
@@ -35,6 +36,7 @@ export function DocumentFormScreen({
   return (
     <RecordForm
       title={original ? t("documents.edit") : creationTitle}
+      subtitle={firearm ? getFirearmName(t, firearm) : t("documents.personal")}
       hasChanges={state.hasChanges}
       isSaveDisabled={formFiles.activity === "importing"}
       onSave={state.saveDocument}

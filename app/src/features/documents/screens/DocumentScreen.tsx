@@ -175,7 +175,8 @@ function AttachmentList({
 
   if (attachments.length === 0) {
     return (
-      !isLocked && (
+      !isLocked &&
+      !document.archived && (
         <Button
           variant="tonal"
           icon="paperclip"

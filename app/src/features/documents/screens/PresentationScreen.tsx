@@ -6,11 +6,13 @@ import { Header } from "@/common/components/Header";
 import { IconButton } from "@/common/components/IconButton";
 import { SafeArea } from "@/common/components/Screen";
 import { useBackHandler } from "@/common/hooks/useBackHandler";
+import { useBottomInset } from "@/common/hooks/useContentStyle";
 import { useRepositorySnapshot } from "@/features/attachments/hooks/useAttachments";
 import { getFirearmName } from "@/features/firearms/domain/firearmText";
 import { useCollection } from "@/features/firearms/hooks/useCollection";
 
-import { PresentationPageView } from "../components/PresentationPageView";
+import { PresentedDocument } from "../components/PresentedDocument";
+import { ProblemsPage } from "../components/ProblemsPage";
 import {
   listPresentationPages,
   type PresentationPage,
@@ -41,11 +43,25 @@ export function PresentationScreen({ firearmId, onClose }: Props): ReactNode {
   );
   const pager = useRef<FlatList<PresentationPage>>(null);
   const [pageIndex, setPageIndex] = useState(0);
+  const bottomInset = useBottomInset();
   useBackHandler(onClose);
 
   function showPage(index: number): void {
     setPageIndex(index);
     pager.current?.scrollToIndex({ index, animated: false });
+  }
+
+  function renderPage(page: PresentationPage): ReactNode {
+    if ("entry" in page)
+      return (
+        <PresentedDocument entry={page.entry} attachment={page.attachment} />
+      );
+    return (
+      <ProblemsPage
+        problems={page.problems}
+        onContinue={pages.length > 1 ? () => showPage(1) : undefined}
+      />
+    );
   }
 
   return (
@@ -54,7 +70,7 @@ export function PresentationScreen({ firearmId, onClose }: Props): ReactNode {
         title={entry && getFirearmName(t, entry.firearm)}
         actions={
           <IconButton
-            icon="lock-outline"
+            icon="close"
             label={t("documents.presentation.close")}
             onPress={onClose}
           />
@@ -78,13 +94,11 @@ export function PresentationScreen({ firearmId, onClose }: Props): ReactNode {
         renderItem={({ item, index }) => (
           <View aria-hidden={index !== pageIndex} style={{ width }}>
             {/* Only the neighbours are decrypted ahead. */}
-            {Math.abs(index - pageIndex) <= 1 && (
-              <PresentationPageView page={item} />
-            )}
+            {Math.abs(index - pageIndex) <= 1 && renderPage(item)}
           </View>
         )}
       />
-      <View style={styles.pager}>
+      <View style={[styles.pager, { marginBottom: bottomInset }]}>
         <View style={styles.pagerButton}>
           {pageIndex > 0 && (
             <IconButton

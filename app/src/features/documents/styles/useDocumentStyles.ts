@@ -11,6 +11,7 @@ export const useDocumentStyles = createStylesHook(({ colors }) => ({
   },
   archiveToggle: { backgroundColor: colors.background },
   pageHeader: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  pageFooter: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   pager: {
     flexDirection: "row",
     alignItems: "center",

@@ -18,6 +18,9 @@ import { useFirearmStyles } from "../styles/useFirearmStyles";
 
 import { FirearmSilhouette } from "./FirearmSilhouette";
 
+/** A longer calibre would push the serial off the card. */
+const MAX_CALIBRE_LENGTH = 16;
+
 export function FirearmCard({
   entry: { firearm, documents, status, isLocked },
 }: {
@@ -27,6 +30,10 @@ export function FirearmCard({
   const navigation = useNavigation();
   const styles = useFirearmStyles();
   const today = useToday();
+  const calibre =
+    firearm.calibre.length > MAX_CALIBRE_LENGTH
+      ? `${firearm.calibre.slice(0, MAX_CALIBRE_LENGTH)}…`
+      : firearm.calibre;
   const documentCount = documents.active.length;
 
   return (
@@ -52,7 +59,7 @@ export function FirearmCard({
           </>
         }
       >
-        {firearm.calibre && `${firearm.calibre} · `}
+        {calibre && `${calibre} · `}
         <Text variant="caption" color="textMuted" monospace>
           {firearm.serial}
         </Text>

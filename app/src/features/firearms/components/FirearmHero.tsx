@@ -14,7 +14,7 @@ import { useFirearmStyles } from "../styles/useFirearmStyles";
 
 import { FirearmSilhouette } from "./FirearmSilhouette";
 
-/** Longer names are set smaller. */
+/** A longer name is set smaller, and takes the silhouette's space. */
 const MAX_TITLE_LENGTH = 24;
 
 export function FirearmHero({ firearm }: { firearm: Firearm }): ReactNode {
@@ -22,6 +22,7 @@ export function FirearmHero({ firearm }: { firearm: Firearm }): ReactNode {
   const { isCompact } = useTheme();
   const styles = useFirearmStyles();
   const name = getFirearmName(t, firearm);
+  const isLongName = name.length > MAX_TITLE_LENGTH;
   return (
     <GradientCard>
       <View style={layout.row}>
@@ -30,18 +31,20 @@ export function FirearmHero({ firearm }: { firearm: Firearm }): ReactNode {
             {t(`firearms.types.${firearm.type}`)}
           </Text>
           <Text
-            variant={name.length > MAX_TITLE_LENGTH ? "heading" : "title"}
+            variant={isLongName ? "heading" : "title"}
             color="onGradient"
             role="heading"
           >
             {name}
           </Text>
         </View>
-        <FirearmSilhouette
-          type={firearm.type}
-          width={isCompact ? 64 : 104}
-          color="onGradient"
-        />
+        {!isLongName && (
+          <FirearmSilhouette
+            type={firearm.type}
+            width={isCompact ? 64 : 104}
+            color="onGradient"
+          />
+        )}
       </View>
       <View style={styles.heroDivider} />
       <FieldGrid

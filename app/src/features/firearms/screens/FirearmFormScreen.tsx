@@ -4,15 +4,15 @@ import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/routes";
 import { Banner } from "@/common/components/Banner";
-import { FormSelectField, FormTextField } from "@/common/components/FormFields";
+import { FormTextField } from "@/common/components/FormFields";
 import { RecordForm } from "@/common/components/RecordForm";
 import { SectionTitle } from "@/common/components/Section";
 import { FormFileList } from "@/features/attachments/components/FormFileList";
 import { ValidityFields } from "@/features/documents/components/ValidityFields";
 import { FilledFieldsBanner } from "@/features/extraction/components/FilledFieldsBanner";
 
+import { FirearmTypeField } from "../components/FirearmTypeField";
 import { OriginBadge } from "../components/OriginBadge";
-import { FIREARM_TYPES } from "../domain/firearm";
 import { isSameSerial } from "../domain/firearmForm";
 import { getFirearmName } from "../domain/firearmText";
 import { useCollection } from "../hooks/useCollection";
@@ -73,14 +73,10 @@ export function FirearmFormScreen({
         }
         onAccept={acceptValues}
       />
-      <FormSelectField
+      <FirearmTypeField
         {...binding}
         name="type"
         label={t("firearms.fields.type")}
-        options={FIREARM_TYPES.map((value) => ({
-          value,
-          label: t(`firearms.types.${value}`),
-        }))}
       />
       <FormTextField
         {...binding}

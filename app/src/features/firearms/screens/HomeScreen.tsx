@@ -9,6 +9,7 @@ import { EmptyState } from "@/common/components/EmptyState";
 import { Fab } from "@/common/components/Fab";
 import { IconButton } from "@/common/components/IconButton";
 import { Screen } from "@/common/components/Screen";
+import { useContentStyle } from "@/common/hooks/useContentStyle";
 import { layout } from "@/common/theme/layout";
 import { DraftBanner } from "@/features/attachments/components/DraftBanner";
 import { BackupSuggestion } from "@/features/backup/components/BackupSuggestion";
@@ -33,6 +34,8 @@ export function HomeScreen(): ReactNode {
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>("all");
   const hasFirearms = collection.firearms.length > 0;
   const hasRecords = hasFirearms || collection.documents.length > 0;
+
+  const contentStyle = useContentStyle({ hasFab: hasFirearms });
 
   function addFirearm(): void {
     if (
@@ -93,10 +96,7 @@ export function HomeScreen(): ReactNode {
         renderItem={({ item }) => <FirearmCard entry={item} />}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
-        contentContainerStyle={[
-          layout.content,
-          hasFirearms && layout.clearOfFab,
-        ]}
+        contentContainerStyle={contentStyle}
       />
       {hasFirearms && <Fab label={t("firearms.add")} onPress={addFirearm} />}
     </Screen>

@@ -5,7 +5,7 @@ import { FlatList, View } from "react-native";
 import { EmptyState } from "@/common/components/EmptyState";
 import { Screen } from "@/common/components/Screen";
 import { TextField } from "@/common/components/TextField";
-import { layout } from "@/common/theme/layout";
+import { useContentStyle } from "@/common/hooks/useContentStyle";
 import { DocumentCard } from "@/features/documents/components/DocumentCard";
 
 import { FirearmCard } from "../components/FirearmCard";
@@ -16,6 +16,7 @@ import { useFirearmStyles } from "../styles/useFirearmStyles";
 export function SearchScreen(): ReactNode {
   const { t } = useTranslation();
   const styles = useFirearmStyles();
+  const contentStyle = useContentStyle();
   const collection = useCollection();
   const [query, setQuery] = useState("");
   const deferredQuery = useDeferredValue(query);
@@ -79,7 +80,7 @@ export function SearchScreen(): ReactNode {
         }
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={layout.content}
+        contentContainerStyle={contentStyle}
       />
     </Screen>
   );

@@ -7,13 +7,14 @@ import { useServices } from "@/app/ServicesContext";
 import { EmptyState } from "@/common/components/EmptyState";
 import { IconButton } from "@/common/components/IconButton";
 import { Screen } from "@/common/components/Screen";
-import { layout } from "@/common/theme/layout";
+import { useContentStyle } from "@/common/hooks/useContentStyle";
 
 import { NoticeCard } from "../components/NoticeCard";
 
 export function InboxScreen(): ReactNode {
   const { t } = useTranslation();
   const { inbox } = useServices();
+  const contentStyle = useContentStyle();
   const notices = useStore(inbox.store, (state) => state.notices);
   const markAllButton = notices.some(({ read }) => !read) && (
     <IconButton
@@ -34,7 +35,7 @@ export function InboxScreen(): ReactNode {
             message={t("inbox.empty.message")}
           />
         }
-        contentContainerStyle={layout.content}
+        contentContainerStyle={contentStyle}
       />
     </Screen>
   );

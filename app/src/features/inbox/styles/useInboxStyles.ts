@@ -10,8 +10,12 @@ export const useInboxStyles = createStylesHook(({ colors }) => ({
   },
   buttonDot: {
     position: "absolute",
-    top: 10,
-    right: 10,
+    top: 11,
+    right: 11,
+    width: 12,
+    height: 12,
+    borderWidth: 2,
+    borderColor: colors.background,
     pointerEvents: "none",
   },
 }));

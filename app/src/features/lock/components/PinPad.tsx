@@ -70,7 +70,7 @@ export function PinPad({
 
   return (
     <ScrollContent contentContainerStyle={styles.pad}>
-      {height >= MIN_HEIGHT_FOR_LOGO && <Logo />}
+      {title && height >= MIN_HEIGHT_FOR_LOGO && <Logo />}
       <View style={styles.heading}>
         {title && (
           <Text variant="title" role="heading" centered>

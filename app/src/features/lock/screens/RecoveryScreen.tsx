@@ -26,6 +26,9 @@ export function RecoveryScreen({
   const { t } = useTranslation();
   const [isErasing, setIsErasing] = useState(false);
 
+  const canRetry =
+    cause === "secureStoreUnreadable" || cause === "databaseUnreadable";
+
   // iOS can launch the app for a background task while the phone, and so the keychain, is locked.
   useEffect(
     () =>
@@ -48,13 +51,14 @@ export function RecoveryScreen({
     <SafeArea>
       <ScrollContent>
         <EmptyState
+          tone="expiring"
           icon="shield-alert-outline"
           title={t("lock.recovery.title")}
           message={t(`lock.recovery.causes.${cause}`)}
         >
-          <Button label={t("common.retry")} onPress={onRetry} />
+          {canRetry && <Button label={t("common.retry")} onPress={onRetry} />}
           <Button
-            variant="text"
+            variant={canRetry ? "text" : "contained"}
             label={t("lock.recovery.erase")}
             onPress={() => setIsErasing(true)}
           />

@@ -1,7 +1,7 @@
 import { createStylesHook } from "@/common/theme/createStylesHook";
 import { radii, spacing } from "@/common/theme/tokens";
 
-export const useLockStyles = createStylesHook(({ colors }) => ({
+export const useLockStyles = createStylesHook(({ colors, isCompact }) => ({
   overlay: {
     position: "absolute",
     inset: 0,
@@ -12,10 +12,13 @@ export const useLockStyles = createStylesHook(({ colors }) => ({
   pad: {
     alignItems: "center",
     justifyContent: "center",
-    paddingBottom: spacing.sm,
   },
   heading: { alignItems: "center", gap: 2 },
-  dots: { width: 164, pointerEvents: "none" },
+  dots: {
+    width: 164,
+    marginVertical: isCompact ? 0 : spacing.md,
+    pointerEvents: "none",
+  },
   dot: {
     width: 14,
     height: 14,
@@ -26,7 +29,7 @@ export const useLockStyles = createStylesHook(({ colors }) => ({
   },
   filledDot: { borderColor: colors.primary, backgroundColor: colors.primary },
   dotText: { display: "none" },
-  keypad: { gap: spacing.md, marginTop: spacing.sm },
+  keypad: { gap: spacing.md },
   keyRow: { flexDirection: "row", gap: spacing.xl },
   digitKey: {
     borderRadius: radii.pill,

@@ -27,6 +27,7 @@ export function PlansScreen(): ReactNode {
     queryFn: () => platform.billing.getPlans(),
     networkMode: "always",
     retry: false,
+    gcTime: 0,
   });
   const paidPlanIds: PaidPlanId[] = isMember
     ? ["premium", "partner"]

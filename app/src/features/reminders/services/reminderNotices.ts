@@ -1,5 +1,5 @@
 import { toLocalTime } from "@/common/dates/calendarDate";
-import { logFailure } from "@/common/logging";
+import { runBestEffort } from "@/common/logging";
 import type { CollectionService } from "@/features/firearms/services/collectionService";
 import type { Notice } from "@/features/inbox/domain/notice";
 import type { InboxService } from "@/features/inbox/services/inboxService";
@@ -54,20 +54,17 @@ export function startReminderNotices({
     });
   }
 
-  function updateNotices(): void {
-    try {
-      const notices = listDueNotices();
-      const dueIds = new Set(notices.map(({ id }) => id));
-      inbox.removeWhere(
-        ({ id, target }) => target === "document" && !dueIds.has(id),
-      );
-      inbox.add(notices);
-    } catch (error) {
-      // This runs inside a commit's listeners, and must not report that commit as failed.
-      logFailure("updateNotices", error);
-    }
+  function replaceNotices(): void {
+    const notices = listDueNotices();
+    const dueIds = new Set(notices.map(({ id }) => id));
+    inbox.removeWhere(
+      ({ id, target }) => target === "document" && !dueIds.has(id),
+    );
+    inbox.add(notices);
   }
 
+  // A full disk must not stop the app from opening, or the other listeners from running.
+  const updateNotices = () => runBestEffort("replaceNotices", replaceNotices);
   updateNotices();
   return combineSubscriptions([
     collection.store.subscribe(updateNotices),
