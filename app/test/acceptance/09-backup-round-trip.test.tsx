@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import {
   chooseBackupFile,
+  getSharedBytes,
   openBackupScreen,
   submitExport,
   submitRestorePassword,
@@ -35,7 +36,7 @@ test("an exported collection returns after everything is deleted, but only with 
   await screen.findByText("No firearms yet");
 
   await press("Restore a backup");
-  await chooseBackupFile(platform, platform.fileExporter.shared[0]!.bytes);
+  await chooseBackupFile(platform, getSharedBytes(platform));
   await submitRestorePassword("wrong");
   expect(
     await screen.findByText("Wrong password or damaged file"),

@@ -47,3 +47,9 @@ export function pauseKeyDerivation(platform: FakePlatform): () => void {
     );
   return resolve;
 }
+
+export function getSharedBytes({ fileExporter }: FakePlatform): Uint8Array {
+  const [file] = fileExporter.shared;
+  if (!file) throw new Error("No file was shared");
+  return file.bytes;
+}

@@ -6,6 +6,7 @@ import type { Services } from "@/app/createServices";
 import { launchApp } from "@/app/launchApp";
 import { createRecordSet, type RecordSet } from "@/database/records";
 import type { Attachment } from "@/features/attachments/domain/attachment";
+import type { StoredFile } from "@/features/attachments/services/attachmentStore";
 import type { Omission } from "@/features/backup/services/backupExporter";
 
 import {
@@ -47,8 +48,8 @@ export async function startPhone(
 export async function createAttachment(
   phone: Services,
   content: Uint8Array,
-  values?: Partial<Attachment>,
-): Promise<Attachment> {
+  values?: Partial<Omit<Attachment, "localPath">>,
+): Promise<Attachment & StoredFile> {
   return {
     ...(await phone.attachmentStore.importStream((sink) =>
       sink.write(content),

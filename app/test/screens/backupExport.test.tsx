@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import {
+  getSharedBytes,
   openBackupScreen,
   pauseKeyDerivation,
   submitExport,
@@ -24,9 +25,10 @@ const seedUndownloaded: SeedTask = async (services) => {
   await saveCollection(services, "AB123");
   const attachment = await createAttachment(services, Buffer.from("remote"), {
     name: "laudo.pdf",
-    localPath: null,
   });
-  await saveRecords(services, { attachments: [attachment] });
+  await saveRecords(services, {
+    attachments: [{ ...attachment, localPath: null }],
+  });
 };
 
 async function openBackup(seed = seedCollection): Promise<FakePlatform> {
@@ -98,7 +100,7 @@ describe("a finished export", () => {
 
     await press("Save to a folder");
 
-    expect(await screen.findByText("Today")).toBeOnTheScreen();
+    expect(await screen.findByText(/Last backup: today at/)).toBeOnTheScreen();
     expect(platform.fileExporter.saved).toMatchObject([
       { name: "coldre-2027-01-10.coldre" },
     ]);
@@ -112,6 +114,7 @@ describe("a finished export", () => {
     await press("Share");
 
     await screen.findByText(/Check that the file arrived/);
+    await press("Discard");
     expect(screen.getByText("No backup yet")).toBeOnTheScreen();
   });
 
@@ -180,10 +183,7 @@ describe("an attachment that is not on the phone", () => {
     await screen.findByText("1 attachment was left out.");
     await press("Share");
 
-    const { manifest } = decryptBackup(
-      platform.fileExporter.shared[0]!.bytes,
-      PASSWORD,
-    );
+    const { manifest } = decryptBackup(getSharedBytes(platform), PASSWORD);
     expect(manifest.attachments).toMatchObject([
       { name: "craf.pdf" },
       { name: "verso.jpg" },

@@ -113,7 +113,7 @@ describe("the viewer's decrypted copy is removed", () => {
   it("at start-up, with a picker's copy, after the process died", async () => {
     const phone = await startPhone(createPlatform());
     const { pdf } = await saveCollection(phone, SERIAL);
-    await phone.attachmentStore.openCopy(pdf.localPath!, pdf.name);
+    await phone.attachmentStore.openCopy(pdf.localPath, pdf.name);
     phone.platform.filePicker.enqueue({ name: "guia.pdf", bytes: PDF });
     await phone.platform.filePicker.pickDocument();
     expect(listLeaks(phone.platform)).toHaveLength(2);

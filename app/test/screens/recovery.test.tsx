@@ -16,7 +16,7 @@ type Fault = (platform: FakePlatform) => () => void;
 const removeSecret =
   (name: "dataKey" | "pin"): Fault =>
   ({ secureStore: { values } }) => {
-    const value = values.get(name)!;
+    const value = values.get(name) ?? "";
     values.delete(name);
     return () => values.set(name, value);
   };
@@ -37,7 +37,8 @@ const addFailingMigration: Fault = () => {
   const { journal } = migrations;
   const index = journal.entries.length;
   const entry = {
-    ...journal.entries[0]!,
+    tag: "failing",
+    breakpoints: true,
     idx: index,
     when: Number.MAX_SAFE_INTEGER,
   };

@@ -1,6 +1,10 @@
 export const backup = {
   title: "Backup",
-  lastBackup: "Last backup",
+  onThisPhone: "On this phone",
+  collection: "Your collection",
+  percent: "{{percent}}%",
+  keepOpen: "Keep Coldre open until this finishes.",
+  lastBackup: "Last backup: {{time}}",
   noBackup: "No backup yet",
   contents: {
     firearms_one: "Firearm",

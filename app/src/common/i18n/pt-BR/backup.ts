@@ -3,7 +3,11 @@ import type { Translation } from "../translation";
 
 export const backup: Translation<typeof source> = {
   title: "Backup",
-  lastBackup: "Último backup",
+  onThisPhone: "Neste celular",
+  collection: "Seu acervo",
+  percent: "{{percent}}%",
+  keepOpen: "Mantenha o Coldre aberto até terminar.",
+  lastBackup: "Último backup: {{time}}",
   noBackup: "Nenhum backup ainda",
   contents: {
     firearms_zero: "Armas",

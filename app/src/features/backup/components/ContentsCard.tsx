@@ -44,6 +44,7 @@ export function RecordCounts({
             <Text
               variant="caption"
               color={isOnGradient ? "onGradient" : "textMuted"}
+              maxScale={1.5}
             >
               {label}
             </Text>

@@ -11,6 +11,7 @@ import { logFailure } from "@/common/logging";
 
 import type { ExportedBackup } from "../services/backupExporter";
 
+import { ErrorBanner } from "./ErrorBanner";
 import { SectionCard } from "./SectionCard";
 
 const MIME_TYPE = "application/octet-stream";
@@ -78,11 +79,7 @@ export function DeliveryCard({
         />
       )}
       {status === "failed" && (
-        <Banner
-          icon="alert-circle"
-          tone="expired"
-          message={t("backup.export.errors.deliveryFailed")}
-        />
+        <ErrorBanner message={t("backup.export.errors.deliveryFailed")} />
       )}
       {status === "shared" && (
         <>

@@ -2,9 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
 
-import { Banner } from "@/common/components/Banner";
 import { Button } from "@/common/components/Button";
 import { runInBackground } from "@/common/logging";
 import type { PickedFile } from "@/platform/filePicker";
@@ -12,6 +10,7 @@ import type { PickedFile } from "@/platform/filePicker";
 import { restoreFormSchema } from "../domain/passwordForms";
 import type { RestoreFlow } from "../hooks/useRestore";
 
+import { ErrorBanner } from "./ErrorBanner";
 import { PasswordField } from "./PasswordField";
 import { SectionCard } from "./SectionCard";
 import { TaskProgress } from "./TaskProgress";
@@ -29,16 +28,19 @@ export function RestorePasswordCard({ file, flow }: Props): ReactNode {
     defaultValues: { password: "" },
   });
 
-  const submitForm = form.handleSubmit(({ password }) => {
-    Keyboard.dismiss();
-    return flow.stageFile(file, password);
-  });
+  const submitForm = form.handleSubmit(({ password }) =>
+    flow.stageFile(file, password),
+  );
 
   return (
     <SectionCard
       icon="file-lock-outline"
       title={file.name}
-      description={t("backup.restore.passwordDescription")}
+      description={t(
+        percent === null
+          ? "backup.restore.passwordDescription"
+          : "backup.keepOpen",
+      )}
     >
       {percent !== null ? (
         <TaskProgress
@@ -63,11 +65,7 @@ export function RestorePasswordCard({ file, flow }: Props): ReactNode {
             }
           />
           {error && (
-            <Banner
-              icon="alert-circle"
-              tone="expired"
-              message={t(`backup.restore.errors.${error}`)}
-            />
+            <ErrorBanner message={t(`backup.restore.errors.${error}`)} />
           )}
           <Button
             icon="lock-open-outline"

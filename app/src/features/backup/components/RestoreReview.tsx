@@ -21,6 +21,7 @@ import type { RestoreFlow } from "../hooks/useRestore";
 import type { StagedRestore } from "../services/backupRestorer";
 
 import { ContentsCard, RecordCounts } from "./ContentsCard";
+import { ErrorBanner } from "./ErrorBanner";
 
 interface Props {
   staged: StagedRestore;
@@ -60,11 +61,7 @@ export function RestoreReview({ staged, flow }: Props): ReactNode {
       }
     >
       {flow.error && (
-        <Banner
-          icon="alert-circle"
-          tone="expired"
-          message={t(`backup.restore.errors.${flow.error}`)}
-        />
+        <ErrorBanner message={t(`backup.restore.errors.${flow.error}`)} />
       )}
       <ContentsCard
         icon="archive-check-outline"

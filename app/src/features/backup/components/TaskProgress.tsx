@@ -26,11 +26,11 @@ export function TaskProgress({ label, percent, onCancel }: Props): ReactNode {
         aria-valuenow={percent}
         style={layout.column}
       >
-        <View style={layout.row}>
-          <Text style={layout.grow}>{label}</Text>
-          <Text variant="bodyStrong" color="primary">{`${percent}%`}</Text>
-        </View>
+        <Text variant="title" color="primary">
+          {t("backup.percent", { percent })}
+        </Text>
         <ProgressBar fraction={percent / 100} />
+        <Text>{label}</Text>
       </View>
       <Button variant="tonal" label={t("common.cancel")} onPress={onCancel} />
     </>

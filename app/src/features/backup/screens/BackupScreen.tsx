@@ -1,63 +1,69 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useStore } from "zustand";
 
-import { useServices } from "@/app/ServicesContext";
-import { Button } from "@/common/components/Button";
-import { FormContent } from "@/common/components/FormContent";
 import { Screen } from "@/common/components/Screen";
-import { toCalendarDate } from "@/common/dates/calendarDate";
-import { useToday } from "@/common/hooks/useToday";
-import { formatRecentDate } from "@/common/i18n/formatters";
-import { countRecords } from "@/database/records";
+import { ScrollContent } from "@/common/components/ScrollContent";
 
-import { ContentsCard } from "../components/ContentsCard";
-import { ExportSection } from "../components/ExportSection";
+import { BackupOverview } from "../components/BackupOverview";
+import { DeliveryCard } from "../components/DeliveryCard";
+import { OmissionsDialog } from "../components/OmissionsDialog";
 import { SectionCard } from "../components/SectionCard";
-import { useLiveRecords } from "../hooks/useLiveRecords";
+import { TaskProgress } from "../components/TaskProgress";
+import { type ExportFlow, useExport } from "../hooks/useExport";
 
 export function BackupScreen(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const today = useToday();
-  const records = useLiveRecords();
-  const { exportedAtMs } = useStore(useServices().backup.history.store);
-
+  const flow = useExport();
+  const { state } = flow;
   return (
     <Screen title={t("backup.title")}>
-      <FormContent>
-        <ContentsCard
-          icon="shield-lock-outline"
-          overline={t("backup.lastBackup")}
-          title={
-            exportedAtMs === null
-              ? t("backup.noBackup")
-              : formatRecentDate(t, toCalendarDate(exportedAtMs), today)
-          }
-          records={records}
+      <CurrentStep flow={flow} />
+      {state.step === "incomplete" && (
+        <OmissionsDialog
+          omissions={state.omissions}
+          onConfirm={() => flow.startExport(state.omissions)}
+          onCancel={flow.cancelExport}
         />
-        {countRecords(records) > 0 ? (
-          <ExportSection />
-        ) : (
-          <SectionCard
-            icon="export-variant"
-            title={t("backup.export.title")}
-            description={t("backup.export.empty")}
-          />
-        )}
-        <SectionCard
-          icon="backup-restore"
-          title={t("backup.restore.title")}
-          description={t("backup.restore.description")}
-        >
-          <Button
-            variant="tonal"
-            label={t("backup.restore.open")}
-            onPress={() => navigation.navigate("Restore")}
-          />
-        </SectionCard>
-      </FormContent>
+      )}
     </Screen>
   );
+}
+
+/** An export takes the whole screen, so that a small one cannot leave it scrolled out of view. */
+function CurrentStep({ flow }: { flow: ExportFlow }): ReactNode {
+  const { t } = useTranslation();
+  const { state, percent } = flow;
+  if (percent !== null) {
+    return (
+      <ScrollContent>
+        <SectionCard
+          icon="export-variant"
+          title={t("backup.export.title")}
+          description={t("backup.keepOpen")}
+        >
+          <TaskProgress
+            label={t(
+              percent === 0
+                ? "backup.export.preparing"
+                : "backup.export.encrypting",
+            )}
+            percent={percent}
+            onCancel={flow.cancelExport}
+          />
+        </SectionCard>
+      </ScrollContent>
+    );
+  }
+  if (state.step === "ready") {
+    return (
+      <ScrollContent>
+        <DeliveryCard
+          backup={state.backup}
+          omittedCount={state.omittedCount}
+          onFinish={flow.finishExport}
+        />
+      </ScrollContent>
+    );
+  }
+  return <BackupOverview flow={flow} />;
 }

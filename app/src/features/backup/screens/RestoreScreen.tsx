@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Banner } from "@/common/components/Banner";
 import { Button } from "@/common/components/Button";
 import { EmptyState } from "@/common/components/EmptyState";
 import { FormContent } from "@/common/components/FormContent";
 import { Screen } from "@/common/components/Screen";
 
+import { ErrorBanner } from "../components/ErrorBanner";
 import { RestorePasswordCard } from "../components/RestorePasswordCard";
 import { RestoreReview } from "../components/RestoreReview";
 import { type RestoreFlow, useRestore } from "../hooks/useRestore";
@@ -36,11 +36,7 @@ function FileChoice({ flow }: { flow: RestoreFlow }): ReactNode {
   return (
     <>
       {flow.error && (
-        <Banner
-          icon="alert-circle"
-          tone="expired"
-          message={t(`backup.restore.errors.${flow.error}`)}
-        />
+        <ErrorBanner message={t(`backup.restore.errors.${flow.error}`)} />
       )}
       <EmptyState
         icon="backup-restore"

@@ -122,7 +122,7 @@ describe("attachments that cannot be read", () => {
   it("are all named, each with its cause, and no file is left", async () => {
     const { pdf, photo } = await saveCollection(phone, "AB123");
     const undownloaded = await saveUndownloaded();
-    phone.attachmentStore.remove(pdf.localPath!);
+    phone.attachmentStore.remove(pdf.localPath);
     phone.platform.fileStore.writeFile(
       `file:///documents/attachments/${photo.localPath}`,
       randomBytes(42),
