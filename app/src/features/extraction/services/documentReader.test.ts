@@ -24,6 +24,7 @@ const PERMIT_FIELDS = {
   number: "A07988595",
   expiryDate: "2030-03-02",
 };
+const TRANSFORM_TIMEOUT_MS = 300_000;
 const NATIVE_JSON = { parse: JSON.parse, stringify: JSON.stringify };
 
 function setUp() {
@@ -44,7 +45,7 @@ const waitForTimer = () => new Promise((resolve) => setTimeout(resolve, 0));
 beforeAll(async () => {
   const { signal } = new AbortController();
   await withPdfDocument(await createPdf([""]), signal, async () => undefined);
-});
+}, TRANSFORM_TIMEOUT_MS);
 
 let warn: jest.SpyInstance;
 beforeEach(() => {

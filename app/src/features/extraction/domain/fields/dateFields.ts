@@ -1,7 +1,6 @@
 import { type CalendarDate, countDays } from "@/common/dates/calendarDate";
 
 import type { Pair } from "../pairing/pair";
-
 import type { Cell, Page } from "../text/page";
 import { createPhraseIndex, findPhrases } from "../text/phrases";
 import { type DateOrder, inferDateOrder } from "../values/dates";

@@ -1,5 +1,4 @@
 import { cutAtSentenceEnd, getInlineText } from "../pairing/inline";
-
 import { findTableRecords, type TableRecord } from "../pairing/tables";
 import type { Label } from "../text/labels";
 import type { Cell } from "../text/page";

@@ -20,7 +20,7 @@ const FOREIGN_FORMATS = [
   /^(?:DE|DO|DA|EM|CPF|CNPJ|RG|CEP|NR|ADT|SEI|LEI) /,
 ];
 const SERIAL_LIST =
-  /^\W*[A-Z\d-]{6,}(?:[,;]| e| and)\s[A-Z]*-?\d[A-Z\d-]{4,}(?![./]\d)/;
+  /^\W*[A-Z\d-]{6,}(?:[,;]| e| and)\s(?=[A-Z]*-?\d)[A-Z\d-]{6,}(?![./]\d)/;
 const MAX_LENGTH = 30;
 const MIN_SERIAL_LENGTH = 4;
 const MIN_REGISTRATION_DIGIT_COUNT = 4;
