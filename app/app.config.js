@@ -14,16 +14,16 @@ const UNUSED_ANDROID_PERMISSIONS = [
   "com.google.android.c2dm.permission.RECEIVE",
 ];
 
-/** The address is compiled into the app, so a release must not be built without a usable one. */
-function readApiUrl() {
-  const apiUrl = process.env.API_URL;
+/** The address is compiled into the app, so a release must not be built without it. */
+function readUrl(variableName) {
+  const url = process.env[variableName];
   const isRelease = process.env.NODE_ENV === "production";
-  if ((apiUrl || isRelease) && !/^https:\/\/[^/\s]+/.test(apiUrl ?? "")) {
+  if ((url || isRelease) && !/^https:\/\/[^/\s]+/.test(url ?? "")) {
     throw new Error(
-      `API_URL must be the server's https:// address, not "${apiUrl ?? ""}"`,
+      `${variableName} must be an https:// address, not "${url ?? ""}"`,
     );
   }
-  return apiUrl?.replace(/\/+$/, "");
+  return url;
 }
 
 module.exports = {
@@ -39,7 +39,10 @@ module.exports = {
     en: "./assets/locales/en.json",
     "pt-BR": "./assets/locales/pt-BR.json",
   },
-  extra: { apiUrl: readApiUrl() },
+  extra: {
+    apiUrl: readUrl("API_URL")?.replace(/\/+$/, ""),
+    legalUrls: { terms: readUrl("TERMS_URL"), privacy: readUrl("PRIVACY_URL") },
+  },
   updates: { enabled: false },
   ios: {
     bundleIdentifier: APPLICATION_ID,

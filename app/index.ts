@@ -7,11 +7,14 @@ import { App } from "@/app/App";
 import { createNativePlatform } from "@/platform/native/createNativePlatform";
 import { defineFeedPollTask } from "@/platform/native/feedPollTask";
 
-// app.config.js copies the address from API_URL.
-const { apiUrl } = z
-  .object({ apiUrl: z.string() })
+// app.config.js reads these from the environment.
+const buildSettings = z
+  .object({
+    apiUrl: z.string(),
+    legalUrls: z.object({ terms: z.string(), privacy: z.string() }),
+  })
   .parse(Constants.expoConfig?.extra);
-const platform = createNativePlatform(apiUrl);
+const platform = createNativePlatform(buildSettings);
 
 defineFeedPollTask(platform);
 registerRootComponent(() => createElement(App, { platform }));

@@ -6,7 +6,8 @@ import { createI18n, type Language } from "@/common/i18n/createI18n";
 import { DEV_API_PORT } from "../apiPort";
 import { SAMPLE_PIN, type PreviewQuery } from "../preview/options";
 
-const ACTION_TIMEOUT_MS = 20_000;
+/** Long enough for Metro to compile pdf.js at its first use. */
+const ACTION_TIMEOUT_MS = 60_000;
 /** Metro compiles the bundle on the first request. */
 const LOAD_TIMEOUT_MS = 300_000;
 

@@ -7,6 +7,7 @@ import { FakeBiometrics } from "../../test/fakes/FakeBiometrics";
 import { FakeClock } from "../../test/fakes/FakeClock";
 import { FakeNotifications } from "../../test/fakes/FakeNotifications";
 import { FakePushGateway } from "../FakePushGateway";
+import { SAMPLE_LEGAL_URLS } from "../legalUrls";
 
 import type { PreviewOptions } from "./options";
 import { BrowserBilling } from "./standIns/BrowserBilling";
@@ -53,6 +54,7 @@ export async function createPreviewPlatform(options: PreviewOptions) {
     fileViews: createFileViews(fileStore),
     imageEncoder: createImageEncoder(fileStore),
     keyValueStore: AsyncStorage,
+    legalUrls: SAMPLE_LEGAL_URLS,
     notifications,
     secureStore: createSecureStore(),
     textRecognizer: createTextRecognizer(fileStore),

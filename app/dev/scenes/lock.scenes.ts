@@ -10,7 +10,7 @@ export const scenes: Scene[] = [
       const startUrl = app.page.url();
       await app.unlock();
       await app.tap(app.t("common.tabs.settings"));
-      await app.tap(app.t("settings.biometrics"));
+      await app.tap(app.t("lock.unlockWith.fingerprint"));
       await app.page.goto(`${startUrl}&biometrics=rejected`);
       await app.enterPin("123");
     },

@@ -10,6 +10,13 @@ const ENTRY_SOURCE = /\/app\/index\.ts$/;
 const DEVELOPMENT_SOURCE =
   /^(?!.*\/node_modules\/).*(\/app\/(dev|test)\/|\.test\.tsx?$)/;
 
+/** app.config.js requires them; the exported bundles are never run. */
+const BUILD_SETTINGS = {
+  API_URL: "https://coldre.invalid",
+  TERMS_URL: "https://coldre.invalid/terms",
+  PRIVACY_URL: "https://coldre.invalid/privacy",
+};
+
 function exportBundles(outputDirectory: string): void {
   const platformArgs = PLATFORMS.flatMap((platform) => [
     "--platform",
@@ -28,7 +35,7 @@ function exportBundles(outputDirectory: string): void {
     {
       cwd: APP_DIRECTORY,
       env: {
-        API_URL: "https://api.coldre.invalid",
+        ...BUILD_SETTINGS,
         ...process.env,
         ...EXPO_ENVIRONMENT,
       },

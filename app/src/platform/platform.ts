@@ -34,6 +34,8 @@ export interface Platform {
   fileViews: FileViews;
   imageEncoder: ImageEncoder;
   keyValueStore: KeyValueStore;
+  /** The stores require both links beside a subscription offer. */
+  legalUrls: { terms: string; privacy: string };
   notifications: Notifications;
   secureStore: SecureStore;
   textRecognizer: TextRecognizer;

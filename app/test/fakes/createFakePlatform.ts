@@ -5,6 +5,7 @@ import type { Platform } from "@/platform/platform";
 import type { LiveChannel } from "@/platform/pushGateway";
 
 import { FakePushGateway } from "../../dev/FakePushGateway";
+import { SAMPLE_LEGAL_URLS } from "../../dev/legalUrls";
 
 import { FakeBilling } from "./FakeBilling";
 import { FakeBiometrics } from "./FakeBiometrics";
@@ -49,6 +50,7 @@ export function createFakePlatform() {
     fileViews: createFakeFileViews(fileStore),
     imageEncoder: new FakeImageEncoder(fileStore),
     keyValueStore: new FakeKeyValueStore(),
+    legalUrls: SAMPLE_LEGAL_URLS,
     notifications,
     secureStore: new FakeSecureStore(),
     textRecognizer: new FakeTextRecognizer(fileStore),

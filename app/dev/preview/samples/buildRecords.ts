@@ -72,7 +72,7 @@ export async function buildRecords(
   ] of set.firearms.entries()) {
     // In list order, so that the first firearm is the free plan's.
     const createdAt = new Date(
-      addDays(today, index - set.firearms.length),
+      Date.now() - set.firearms.length + index,
     ).toISOString();
     const firearm = { ...fields, ...createIdentity(isFromClub), createdAt };
     records.firearms.push(firearm);

@@ -19,11 +19,13 @@ import { createNativePushGateway } from "./pushGateway";
 import { createSecureStore } from "./secureStore";
 import { createTextRecognizer } from "./textRecognizer";
 
-export function createNativePlatform(apiUrl: string): Platform {
+export function createNativePlatform(
+  buildSettings: Pick<Platform, "apiUrl" | "legalUrls">,
+): Platform {
   const fileStore = createFileStore();
   const notifications = createNotifications();
   return {
-    apiUrl,
+    ...buildSettings,
     billing: createBilling(),
     biometrics: createBiometrics(),
     clock: {
