@@ -1,3 +1,4 @@
+import logging
 from contextlib import contextmanager
 
 import pytest
@@ -7,6 +8,7 @@ from sqlalchemy import event
 from coldre.app import create_app
 from coldre.config import load_config
 from coldre.extensions import Base, db, mail
+from coldre.logs import configure_logging
 from dev.environment import create_temporary_environment, delete_redis_keys
 from dev.purchases import FAKE_VERIFIERS
 from dev.serving import serve_app
@@ -22,6 +24,7 @@ def environment():
 
 @pytest.fixture(scope="session")
 def session_app(environment):
+    configure_logging(logging.WARNING)
     config = load_config(environment)
     config["CELERY"] |= {"task_always_eager": True, "task_eager_propagates": True}
     app = create_app({**config, "TESTING": True}, FAKE_VERIFIERS)
