@@ -10,9 +10,9 @@ const developmentCode = {
 const nativeModules = {
   group: [
     "**/platform/native/**",
-    "expo-*",
-    "!expo-linear-gradient",
-    "!expo-status-bar",
+    "/expo-*",
+    "!/expo-linear-gradient",
+    "!/expo-status-bar",
     "@react-native-*/*",
     "react-native-pdf",
     "react-native-quick-crypto",

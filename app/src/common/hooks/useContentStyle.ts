@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { TabBarLayoutContext } from "@react-navigation/bottom-tabs";
 import { use } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -11,7 +11,7 @@ const FAB_CLEARANCE = 96;
 /** The height of the home bar over a screen; zero in a tab, where the tab bar takes it. */
 export function useBottomInset(): number {
   const { bottom } = useSafeAreaInsets();
-  return use(BottomTabBarHeightContext) === undefined ? bottom : 0;
+  return use(TabBarLayoutContext) === undefined ? bottom : 0;
 }
 
 /** For the content of a screen's scroll view or list, whose last item must scroll clear of what floats over it. */

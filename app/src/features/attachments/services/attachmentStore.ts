@@ -26,7 +26,7 @@ export interface StoredFile extends ContentDigest {
   localPath: string;
 }
 
-export interface DecryptedCopy {
+interface DecryptedCopy {
   uri: string;
   dispose(): void;
 }
