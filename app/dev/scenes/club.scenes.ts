@@ -6,12 +6,20 @@ import type { Scene } from "./scene";
 const MEMBER_EMAIL = "member@example.com";
 const CLUB_NAME = "Clube de Tiro Serra Azul";
 const LEAGUE_NAME = "Liga Mineira de Tiro Prático";
+/** The sign-in toast covers the header for this long. */
+const TOAST_MS = 2500;
 const FEED_URL = "**/me/feed";
 
 const signedIn = { needsApi: true, query: { data: "empty" } } as const;
 
+async function signIn(app: PreviewApp, email: string): Promise<void> {
+  await signInFromClubTab(app, email);
+  await app.waitFor(app.t("account.signedIn"));
+  await app.page.waitForTimeout(TOAST_MS);
+}
+
 async function openClubTab(app: PreviewApp): Promise<void> {
-  await signInFromClubTab(app, MEMBER_EMAIL);
+  await signIn(app, MEMBER_EMAIL);
   await app.waitFor(app.t("club.habituality.title"));
 }
 
@@ -97,7 +105,7 @@ export const scenes: Scene[] = [
     name: "club-not-linked",
     ...signedIn,
     async arrange(app) {
-      await signInFromClubTab(app, "visitor@example.com");
+      await signIn(app, "visitor@example.com");
       await app.waitFor(app.t("club.noClub.title"));
     },
   },
@@ -106,7 +114,7 @@ export const scenes: Scene[] = [
     ...signedIn,
     async arrange(app) {
       await app.page.route(FEED_URL, () => undefined);
-      await signInFromClubTab(app, MEMBER_EMAIL);
+      await signIn(app, MEMBER_EMAIL);
       await app.waitFor(app.t("common.loading"));
     },
   },
@@ -115,7 +123,7 @@ export const scenes: Scene[] = [
     ...signedIn,
     async arrange(app) {
       await app.page.route(FEED_URL, (route) => route.abort());
-      await signInFromClubTab(app, MEMBER_EMAIL);
+      await signIn(app, MEMBER_EMAIL);
       await app.waitFor(app.t("club.failed.title"));
     },
   },

@@ -66,8 +66,9 @@ void test("a roster and a notice from the console reach the member's running app
   const api = startTemporaryApi();
   context.after(() => api.stop());
   // PREVIEW_URL names a preview that is running already, which saves the bundling.
-  const preview = process.env.PREVIEW_URL
-    ? { url: process.env.PREVIEW_URL, stop: () => undefined }
+  const runningUrl = process.env.PREVIEW_URL as string | undefined;
+  const preview = runningUrl
+    ? { url: runningUrl, stop: () => undefined }
     : await startPreviewServer();
   context.after(() => preview.stop());
   const browser = await launchBrowser();

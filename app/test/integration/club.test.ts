@@ -11,6 +11,7 @@ import {
   signInAndSync,
 } from "../support/server/clubs";
 import { NetworkProxy, respondWith } from "../support/server/NetworkProxy";
+import { createEmail } from "../support/server/testServer";
 import { waitUntil } from "../support/server/waitUntil";
 
 const FEED_REQUEST = "GET /me/feed";
@@ -245,6 +246,12 @@ describe("the background task", () => {
     await pollFeed(platform);
 
     expect(platform.notifications.presented).toEqual([]);
+  });
+
+  test("is not registered for a user without a club", async () => {
+    const { platform } = await startPhone(createEmail());
+
+    expect(platform.pushGateway.isRegistered).toBe(false);
   });
 
   test("sends no request without an account", async () => {

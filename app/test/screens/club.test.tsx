@@ -12,7 +12,7 @@ import {
 } from "../support/server/clubs";
 import { NetworkProxy, respondWith } from "../support/server/NetworkProxy";
 import { createEmail } from "../support/server/testServer";
-import { openTab, press } from "../support/user";
+import { chooseOption, openTab, press } from "../support/user";
 
 const FEED_REQUEST = "GET /me/feed";
 
@@ -101,6 +101,36 @@ test("opening an item from the tab marks it read", async () => {
   await waitFor(() => expect(screen.queryByLabelText("Unread")).toBeNull());
 });
 
+test("a push for an item that is not cached yet shows loading over the open item", async () => {
+  const club = await createClub();
+  await club.publish({ title: "Range closed" });
+  const { pushGateway } = await openClubTab(club.email);
+  await press(/Range closed/);
+  await screen.findByRole("heading", { name: "Range closed" });
+  network.intercept(FEED_REQUEST, () => new Promise(() => undefined));
+
+  await act(async () => {
+    pushGateway.pushNews("not-cached");
+    pushGateway.tapLatest();
+  });
+
+  expect(await screen.findByLabelText("Loading")).toBeOnTheScreen();
+});
+
+test("older items are behind Show all", async () => {
+  const club = await createClub();
+  for (const title of ["First", "Second", "Third", "Fourth"]) {
+    await club.publish({ title });
+  }
+  await openClubTab(club.email);
+  await screen.findByText("Fourth");
+  expect(screen.queryByText("First")).toBeNull();
+
+  await press("Show all 4");
+
+  expect(await screen.findByText("First")).toBeOnTheScreen();
+});
+
 test("markup in an item stays text", async () => {
   const title = "<b>{{count}}</b> &amp; $t(common.back)";
   const body = '<script>alert("x")</script>';
@@ -138,7 +168,7 @@ test("Habituality switches between entities, each against its own count", async 
   await press(new RegExp(`Habituality, ${CLUB_NAME}`));
   expect(await screen.findByText("2 of 8 sessions")).toBeOnTheScreen();
   expect(screen.getAllByText(/^Counts until/)).toHaveLength(2);
-  await press("Liga", "radio");
+  await chooseOption("Club or league", "Liga");
 
   expect(await screen.findByText("2 of 1 session")).toBeOnTheScreen();
   expect(screen.getByText(/your count falls short on/)).toBeOnTheScreen();

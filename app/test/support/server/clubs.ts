@@ -29,8 +29,6 @@ export const RIFLE = {
 export const getServerDateIn = (dayCount: number) =>
   addDays(toCalendarDate(Date.now()), dayCount);
 
-export type TestClub = Awaited<ReturnType<typeof createClub>>;
-
 /** A partner club with one member on the test server, and what its staff can do. */
 export async function createClub(values: object = {}, email = createEmail()) {
   const { entityId, firearmIds } = await postToServer<{

@@ -8,7 +8,7 @@ export const club = {
   noClub: {
     title: "No club linked yet",
     message:
-      "No partner club lists {{email}}. Ask your club to add this address, and it appears here by itself.",
+      "No partner club lists {{email}}. Ask your club to add this address and you will be linked automatically.",
     action: "Check again",
   },
   failed: {
@@ -23,7 +23,7 @@ export const club = {
   inactive: {
     badge: "Membership inactive",
     message:
-      "You see only public news from here. Your imported records stay in your collection. Contact the staff to reactivate it.",
+      "Only public news shows until the staff reactivate it. Imported records stay in your collection.",
   },
   news: {
     section: "News and notices",
@@ -46,6 +46,7 @@ export const club = {
   },
   habituality: {
     title: "Habituality",
+    entity: "Club or league",
     period: "Last 12 months",
     progress_one: "{{sessionCount}} of {{count}} session",
     progress_other: "{{sessionCount}} of {{count}} sessions",
@@ -54,11 +55,11 @@ export const club = {
     missing_one: "{{count}} more session to reach the count",
     missing_other: "{{count}} more sessions to reach the count",
     reached: "Count reached",
-    reachedUntil: "Count reached · falls short on {{date}}",
+    fallsShort: "Falls short on {{date}}",
     notRequired: "No count is required here",
     shortfall: "Without a new session, your count falls short on {{date}}.",
     alreadyShort:
-      "Your count is short today. Each session counts for 12 months.",
+      "Your count is short today, and your oldest session counts only until {{date}}.",
     chart: "Sessions by month",
     sessions: "Practice sessions",
     session: "Practice session",

@@ -11,7 +11,7 @@ export const club: Translation<typeof source> = {
   noClub: {
     title: "Nenhum clube vinculado",
     message:
-      "Nenhum clube parceiro cadastrou {{email}}. Peça ao seu clube para incluir esse endereço, e ele aparece aqui automaticamente.",
+      "Nenhum clube parceiro cadastrou {{email}}. Peça ao seu clube para incluir esse endereço, e o vínculo será automático.",
     action: "Verificar de novo",
   },
   failed: {
@@ -26,7 +26,7 @@ export const club: Translation<typeof source> = {
   inactive: {
     badge: "Filiação inativa",
     message:
-      "Você vê apenas as notícias públicas. Os registros importados continuam no seu acervo. Fale com a secretaria para reativar.",
+      "Só as notícias públicas aparecem até a secretaria reativá-la. O que foi importado continua no seu acervo.",
   },
   news: {
     section: "Notícias e avisos",
@@ -36,7 +36,7 @@ export const club: Translation<typeof source> = {
     empty: "Nada foi publicado ainda.",
     showAll: "Mostrar tudo ({{itemCount}})",
     showFewer: "Mostrar menos",
-    published: "Publicado {{time}}",
+    published: "Publicação: {{time}}",
     goneTitle: "Publicação indisponível",
     goneMessage:
       "O clube removeu esta publicação, ou ela é só para filiados ativos.",
@@ -49,6 +49,7 @@ export const club: Translation<typeof source> = {
   },
   habituality: {
     title: "Habitualidade",
+    entity: "Entidade",
     period: "Últimos 12 meses",
     progress_one: "{{sessionCount}} de {{count}} treino",
     progress_other: "{{sessionCount}} de {{count}} treinos",
@@ -58,12 +59,12 @@ export const club: Translation<typeof source> = {
     missing_one: "Falta {{count}} treino para atingir a contagem",
     missing_other: "Faltam {{count}} treinos para atingir a contagem",
     reached: "Contagem atingida",
-    reachedUntil: "Contagem atingida · fica abaixo em {{date}}",
+    fallsShort: "Fica abaixo em {{date}}",
     notRequired: "Não há contagem exigida aqui",
     shortfall:
       "Sem um novo treino, sua contagem fica abaixo da exigida em {{date}}.",
     alreadyShort:
-      "Sua contagem está abaixo da exigida hoje. Cada treino conta por 12 meses.",
+      "Sua contagem está abaixo da exigida, e o treino mais antigo só conta até {{date}}.",
     chart: "Treinos por mês",
     sessions: "Treinos registrados",
     session: "Treino",

@@ -38,17 +38,18 @@ function HabitualityLink({
   const habituality = computeHabituality(entity, sessions, today);
   const title = t("club.habituality.title");
   const progress = describeProgress(t, habituality);
-  const standing = habituality.shortfallDate
-    ? t("club.habituality.reachedUntil", {
-        date: formatDate(t, habituality.shortfallDate),
-      })
-    : describeStanding(t, habituality);
+  const { shortfallDate } = habituality;
+  const details = [describeStanding(t, habituality)];
+  if (shortfallDate) {
+    const date = formatDate(t, shortfallDate);
+    details.push(t("club.habituality.fallsShort", { date }));
+  }
   // With large text the ring would leave no room for a whole word.
   const hasRing = fontScale <= 1.3;
 
   return (
     <Touchable
-      aria-label={[title, entity.name, progress, standing].join(", ")}
+      aria-label={[title, entity.name, progress, ...details].join(", ")}
       onPress={() =>
         navigation.navigate("Habituality", { entityId: entity.id })
       }
@@ -59,7 +60,7 @@ function HabitualityLink({
         <Text variant="subheading">{title}</Text>
         {!hasRing && <Text variant="captionStrong">{progress}</Text>}
         <Text variant="caption" color="textMuted">
-          {standing}
+          {details.join("\n")}
         </Text>
       </View>
       <Icon name="chevron-right" color="textMuted" />

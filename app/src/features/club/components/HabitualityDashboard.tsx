@@ -3,9 +3,10 @@ import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 
 import { Card } from "@/common/components/Card";
-import { Chips } from "@/common/components/Chips";
 import { SectionTitle } from "@/common/components/Section";
+import { SelectField } from "@/common/components/SelectField";
 import { Text } from "@/common/components/Text";
+import { useContentStyle } from "@/common/hooks/useContentStyle";
 import { useToday } from "@/common/hooks/useToday";
 import { formatDate } from "@/common/i18n/formatters";
 import { layout } from "@/common/theme/layout";
@@ -61,6 +62,7 @@ export function HabitualityDashboard({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
+  const contentStyle = useContentStyle();
   const refreshControl = usePullToRefresh();
   useMarkRead("habituality", entity.id);
   const habituality = computeHabituality(entity, feed.practiceSessions, today);
@@ -73,7 +75,12 @@ export function HabitualityDashboard({
     <View style={layout.column}>
       {isOffline && <OfflineBanner fetchedAtMs={fetchedAtMs} />}
       {options.length > 1 && (
-        <Chips options={options} value={entity.id} onChange={onSelectEntity} />
+        <SelectField
+          label={t("club.habituality.entity")}
+          options={options}
+          value={entity.id}
+          onChange={onSelectEntity}
+        />
       )}
       <HabitualitySummary
         entityName={entity.name}
@@ -100,7 +107,7 @@ export function HabitualityDashboard({
         </Card>
       }
       refreshControl={refreshControl}
-      contentContainerStyle={layout.content}
+      contentContainerStyle={contentStyle}
     />
   );
 }

@@ -8,7 +8,7 @@ import { Text } from "@/common/components/Text";
 import { countDays, type CalendarDate } from "@/common/dates/calendarDate";
 import { formatDate } from "@/common/i18n/formatters";
 
-import type { Habituality } from "../domain/habituality";
+import { getLastCountedDate, type Habituality } from "../domain/habituality";
 import { useHabitualityStyles } from "../styles/useHabitualityStyles";
 
 import { describeProgress, describeStanding } from "./describeHabituality";
@@ -24,16 +24,18 @@ interface Props {
 }
 
 function ShortfallBanner({
-  habituality: { shortfallDate, missingCount },
+  habituality: { sessions, shortfallDate, missingCount },
   today,
 }: Omit<Props, "entityName">): ReactNode {
   const { t } = useTranslation();
-  if (missingCount > 0) {
+  const oldestSession = sessions.at(-1);
+  if (missingCount > 0 && oldestSession) {
+    const date = formatDate(t, getLastCountedDate(oldestSession.date));
     return (
       <Banner
         icon="alert-circle-outline"
         tone="expiring"
-        message={t("club.habituality.alreadyShort")}
+        message={t("club.habituality.alreadyShort", { date })}
       />
     );
   }

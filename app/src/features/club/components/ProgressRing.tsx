@@ -12,11 +12,11 @@ import { useHabitualityStyles } from "../styles/useHabitualityStyles";
 const VARIANTS = {
   card: {
     size: 64,
-    strokeWidth: 7,
+    strokeWidth: 6,
     trackColor: "primaryContainer",
     arcColor: "primary",
     textColor: "text",
-    textVariant: "captionStrong",
+    textVariant: "bodyStrong",
   },
   summary: {
     size: 108,
@@ -64,7 +64,7 @@ export function ProgressRing({ habituality, variant }: Props): ReactNode {
         )}
       </Svg>
       <View style={[styles.ringLabel, layout.centered]}>
-        <Text variant={textVariant} color={textColor} maxScale={1.15}>
+        <Text variant={textVariant} color={textColor} maxScale={1}>
           {label}
         </Text>
       </View>

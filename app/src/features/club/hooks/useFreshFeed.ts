@@ -13,7 +13,7 @@ export interface LoadedFeed {
   fetchedAtMs: number;
   /** The phone has no connection, or the last request failed. */
   isOffline: boolean;
-  /** No request has finished since the screen opened, so the feed can lack a new item. */
+  /** The screen's own request has not finished, so the feed can lack a new item. */
   isRevalidating: boolean;
 }
 
@@ -33,13 +33,13 @@ export function useFreshFeed(): FeedState {
   const { account, club } = useServices();
   const isSignedIn = useStore(account.store, ({ user }) => user !== null);
   const isOnline = useIsOnline();
-  const { data, isError, isFetchedAfterMount } = useFeedQuery(
-    (cachedFeed) => cachedFeed,
-  );
+  const [hasRevalidated, setHasRevalidated] = useState(false);
+  const { data, isError } = useFeedQuery((cachedFeed) => cachedFeed);
 
   useFocusEffect(
     useCallback(() => {
-      if (isSignedIn && isOnline) void club.refreshFeed();
+      if (!isSignedIn || !isOnline) return;
+      void club.refreshFeed().then(() => setHasRevalidated(true));
     }, [club, isSignedIn, isOnline]),
   );
 
@@ -51,6 +51,6 @@ export function useFreshFeed(): FeedState {
     feed: data.feed,
     fetchedAtMs: data.fetchedAtMs,
     isOffline,
-    isRevalidating: !isFetchedAfterMount && isOnline,
+    isRevalidating: !hasRevalidated && isOnline,
   };
 }

@@ -14,19 +14,19 @@ import { FeedPlaceholder } from "../components/FeedPlaceholder";
 import { ItemBadges } from "../components/ItemBadges";
 import { UnavailableState } from "../components/UnavailableState";
 import { findEntity } from "../domain/feed";
-import { useFreshFeed, type LoadedFeed } from "../hooks/useFreshFeed";
+import { useFreshFeed } from "../hooks/useFreshFeed";
 import { useMarkRead } from "../hooks/useMarkRead";
 import { useClubStyles } from "../styles/useClubStyles";
 
-interface ArticleProps {
-  state: LoadedFeed;
-  itemId: string;
-}
-
-function Article({ state, itemId }: ArticleProps): ReactNode {
+function Article({ itemId }: { itemId: string }): ReactNode {
   const styles = useClubStyles();
   const { t } = useTranslation();
   const today = useToday();
+  const state = useFreshFeed();
+  useMarkRead("news", itemId);
+  if (state.status !== "loaded") {
+    return <FeedPlaceholder status={state.status} />;
+  }
   const item = state.feed.feedItems.find(({ id }) => id === itemId);
   if (!item) {
     return (
@@ -57,15 +57,10 @@ function Article({ state, itemId }: ArticleProps): ReactNode {
 
 export function NewsScreen({ route }: ScreenProps<"News">): ReactNode {
   const { itemId } = route.params;
-  const state = useFreshFeed();
-  useMarkRead("news", itemId);
+  // A tap on another push reuses this route. The key makes that item revalidate the feed too.
   return (
     <Screen>
-      {state.status === "loaded" ? (
-        <Article state={state} itemId={itemId} />
-      ) : (
-        <FeedPlaceholder status={state.status} />
-      )}
+      <Article key={itemId} itemId={itemId} />
     </Screen>
   );
 }

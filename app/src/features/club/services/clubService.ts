@@ -72,7 +72,12 @@ export function createClubService(dependencies: Dependencies): ClubService {
       "savePollState",
       savePollState(keyValueStore, userId, version),
     );
-    runInBackground("registerPush", pushGateway.register());
+    // A user without a club has nothing to be woken for.
+    const isMember = version.feed.memberships.length > 0;
+    runInBackground(
+      "updatePushRegistration",
+      isMember ? pushGateway.register() : pushGateway.unregister(),
+    );
   }
 
   function clearClubData(): void {
