@@ -19,7 +19,7 @@ type Prominence = "largeType" | "nearTop" | "upperCase";
 const TITLE_INDEX = createPhraseIndex(
   TITLES.map((title) => [title, title.phrases] as const),
 );
-const MAX_WORD_COUNT = 18;
+const MAX_WORD_COUNT = 26;
 const MAX_LEADING_WORD_COUNT = 3;
 const MAX_ABBREVIATION_LENGTH = 5;
 const TOP_CELL_COUNT = 15;

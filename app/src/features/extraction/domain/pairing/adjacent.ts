@@ -1,7 +1,7 @@
 import { type Column, splitIntoColumns } from "../layout/columns";
 import { getBoxesInRange, getOverlap, getRow } from "../layout/neighbors";
 import { getOffsetX, groupIntoRows, type TextBox } from "../layout/textBox";
-import { isAligned, isNextLine } from "../layout/wrapping";
+import { isAligned, isNextLine } from "../layout/stacks";
 import type { Label } from "../text/labels";
 import { type Cell, isLabelCell, type Page } from "../text/page";
 

@@ -1,7 +1,7 @@
 import { splitWords, type Word } from "./words";
 
 /** A trie of phrases, by word. */
-export interface PhraseIndex<Meaning> {
+interface PhraseIndex<Meaning> {
   children: Map<string, PhraseIndex<Meaning>>;
   meaning?: Meaning;
 }

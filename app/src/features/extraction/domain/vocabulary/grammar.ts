@@ -20,7 +20,9 @@ export const MISREAD_NUMBER_WORDS = new Set(
 
 /** A line that ends with one of these words continues on the next line. */
 export const LINE_END_CONNECTORS = new Set(
-  parseList("de, do, da, dos, das, para, e, of, the, for, and"),
+  parseList(
+    "de, do, da, dos, das, para, e, em, por, pela, pelo, com, sob, of, the, for, and",
+  ),
 );
 
 /** A line that starts with one of these words continues the previous line. */
