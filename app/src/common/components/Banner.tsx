@@ -30,6 +30,7 @@ const useStyles = createStylesHook(({ isCompact }) => ({
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "flex-end",
+    marginTop: isCompact ? -spacing.lg : 0,
   },
   action: {
     flexShrink: 1,
@@ -77,27 +78,29 @@ export function Banner({
 }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, hasLargeText } = useTheme();
   const { foreground, background } = toneColors[tone];
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
       <View style={[styles.message, layout.row]}>
-        <Icon name={icon} size={20} color={foreground} />
+        {!hasLargeText && <Icon name={icon} size={20} color={foreground} />}
         <Text variant="caption" aria-live="polite" style={layout.grow}>
           {message}
         </Text>
       </View>
-      <View style={styles.actions}>
-        {action && <ActionLink {...action} tone={tone} />}
-        {onDismiss && (
-          <IconButton
-            icon="close"
-            label={t("common.dismiss")}
-            color="textMuted"
-            onPress={onDismiss}
-          />
-        )}
-      </View>
+      {(action ?? onDismiss) && (
+        <View style={styles.actions}>
+          {action && <ActionLink {...action} tone={tone} />}
+          {onDismiss && (
+            <IconButton
+              icon="close"
+              label={t("common.dismiss")}
+              color="textMuted"
+              onPress={onDismiss}
+            />
+          )}
+        </View>
+      )}
     </View>
   );
 }

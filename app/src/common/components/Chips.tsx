@@ -7,7 +7,7 @@ import { radii, spacing, TOUCH_TARGET } from "../theme/tokens";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, isCompact }) => ({
   group: {
     flexDirection: "row",
     flexWrap: "wrap",
@@ -21,7 +21,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingVertical: spacing.xs,
   },
   chip: {
-    paddingHorizontal: 14,
+    paddingHorizontal: isCompact ? 10 : 14,
     paddingVertical: 7,
     borderRadius: radii.pill,
     borderWidth: 1,

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { Dialog, Portal } from "react-native-paper";
 
 import type { Action } from "../hooks/useAction";
-import { layout } from "../theme/layout";
+import { useTheme } from "../theme/ThemeContext";
 import { radii, spacing } from "../theme/tokens";
 
 import { Button } from "./Button";
@@ -19,9 +19,16 @@ const styles = StyleSheet.create({
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.xl,
-    paddingBottom: spacing.xl,
+    paddingBottom: spacing.xs,
   },
-  buttons: { justifyContent: "flex-end", marginTop: spacing.sm },
+  buttons: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    gap: spacing.sm,
+    padding: spacing.lg,
+  },
+  stackedButtons: { flexDirection: "column-reverse", flexWrap: "nowrap" },
 });
 
 interface Props {
@@ -48,6 +55,7 @@ export function ConfirmDialog({
   children,
 }: Props): ReactNode {
   const { t } = useTranslation();
+  const { isCompact } = useTheme();
   return (
     <Portal>
       <Dialog visible={isVisible} onDismiss={onCancel} style={styles.dialog}>
@@ -57,19 +65,19 @@ export function ConfirmDialog({
           </Text>
           <Text color="textMuted">{message}</Text>
           {children}
-          <View style={[layout.wrappingRow, styles.buttons]}>
-            <Button
-              variant="text"
-              label={cancelLabel ?? t("common.cancel")}
-              onPress={onCancel}
-            />
-            <Button
-              variant={isDestructive ? "danger" : "contained"}
-              label={confirmLabel}
-              onPress={onConfirm}
-            />
-          </View>
         </ScrollView>
+        <View style={[styles.buttons, isCompact && styles.stackedButtons]}>
+          <Button
+            variant="text"
+            label={cancelLabel ?? t("common.cancel")}
+            onPress={onCancel}
+          />
+          <Button
+            variant={isDestructive ? "danger" : "contained"}
+            label={confirmLabel}
+            onPress={onConfirm}
+          />
+        </View>
       </Dialog>
     </Portal>
   );

@@ -8,7 +8,11 @@ import {
 import { useBottomInset, useContentStyle } from "../hooks/useContentStyle";
 import { createStylesHook } from "../theme/createStylesHook";
 import { layout } from "../theme/layout";
+import { useTheme } from "../theme/ThemeContext";
 import { spacing } from "../theme/tokens";
+
+/** Keeps the error under a focused field in view too. */
+const FIELD_NOTE_CLEARANCE = 48;
 
 const useStyles = createStylesHook(({ colors }) => ({
   footer: {
@@ -28,13 +32,14 @@ interface Props {
 /** Scrolls the focused field clear of the keyboard and the footer. */
 export function FormContent({ children, footer }: Props): ReactNode {
   const styles = useStyles();
+  const { fontScale } = useTheme();
   const bottomInset = useBottomInset();
   const contentStyle = useContentStyle();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + spacing.xl}
+        bottomOffset={footerHeight + FIELD_NOTE_CLEARANCE * fontScale}
         contentContainerStyle={footer ? layout.content : contentStyle}
         keyboardShouldPersistTaps="handled"
       >

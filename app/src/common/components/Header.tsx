@@ -13,6 +13,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     minHeight: 60,
+    paddingVertical: 6,
     paddingHorizontal: spacing.xs,
   },
   title: { marginLeft: spacing.xs },

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { createStylesHook } from "../theme/createStylesHook";
 import { layout } from "../theme/layout";
+import { useTheme } from "../theme/ThemeContext";
 import { radii } from "../theme/tokens";
 
 import { Icon, type IconName } from "./Icon";
@@ -25,6 +26,8 @@ export function IconTile({
   children?: ReactNode;
 }): ReactNode {
   const styles = useStyles();
+  const { hasLargeText } = useTheme();
+  if (icon && hasLargeText) return null;
   return (
     <View style={[styles.tile, layout.centered]}>
       {icon ? <Icon name={icon} /> : children}

@@ -4,6 +4,7 @@ import { Switch } from "react-native-paper";
 
 import { useAction, type Action } from "../hooks/useAction";
 import { layout } from "../theme/layout";
+import { useTheme } from "../theme/ThemeContext";
 import { spacing } from "../theme/tokens";
 
 import { Icon, type IconName } from "./Icon";
@@ -34,9 +35,10 @@ function RowContent({
   isDestructive,
   trailing,
 }: ContentProps): ReactNode {
+  const { hasLargeText } = useTheme();
   return (
     <>
-      {icon && (
+      {icon && !hasLargeText && (
         <Icon
           name={icon}
           size={22}

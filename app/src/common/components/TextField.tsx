@@ -20,7 +20,7 @@ const useStyles = createStylesHook(({ colors, textScale }) => ({
     backgroundColor: colors.background,
   },
   multiline: { minHeight: 88 },
-  clearOfIcons: { paddingRight: 48 },
+  clearOfIcons: { paddingEnd: 48 },
   outline: { borderRadius: radii.input },
   highlightedOutline: {
     borderWidth: 2,

@@ -16,6 +16,7 @@ interface Props {
   leading: ReactNode;
   title: string;
   badges?: ReactNode;
+  maxScale?: number;
   /** The subtitle's text. */
   children?: ReactNode;
 }
@@ -25,18 +26,24 @@ export function TitleRow({
   leading,
   title,
   badges,
+  maxScale,
   children,
 }: Props): ReactNode {
-  const { isCompact } = useTheme();
+  const { hasLargeText, isCompact } = useTheme();
   return (
     <View style={layout.row}>
-      {leading}
+      {!hasLargeText && leading}
       <View style={layout.grow}>
-        <Text variant="subheading" numberOfLines={2}>
+        <Text maxScale={maxScale} variant="subheading" numberOfLines={2}>
           {title}
         </Text>
         {!!children && (
-          <Text variant="caption" color="textMuted" numberOfLines={2}>
+          <Text
+            maxScale={maxScale}
+            variant="caption"
+            color="textMuted"
+            numberOfLines={2}
+          >
             {children}
           </Text>
         )}

@@ -11,6 +11,8 @@ export interface Theme {
   fontScale: number;
   /** True on a narrow screen or with large text, where rows wrap into columns. */
   isCompact: boolean;
+  /** True from 150% text, where decorative icons give their width to the text. */
+  hasLargeText: boolean;
 }
 
 export const ThemeContext = createContext<Theme>({
@@ -19,6 +21,7 @@ export const ThemeContext = createContext<Theme>({
   textScale: 1,
   fontScale: 1,
   isCompact: false,
+  hasLargeText: false,
 });
 
 export function useTheme(): Theme {

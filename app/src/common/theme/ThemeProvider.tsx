@@ -10,6 +10,7 @@ import { darkColors, lightColors } from "./tokens";
 
 /** Screen width divided by font scale, under which side-by-side text no longer fits. */
 const COMPACT_WIDTH = 340;
+const LARGE_FONT_SCALE = 1.5;
 
 const paperSettings: ComponentProps<typeof PaperProvider>["settings"] = {
   icon: ({ name, color, size }) => (
@@ -45,6 +46,7 @@ export function ThemeProvider({
       textScale,
       fontScale,
       isCompact,
+      hasLargeText: fontScale >= LARGE_FONT_SCALE,
     }),
     [isDark, textScale, fontScale, isCompact],
   );

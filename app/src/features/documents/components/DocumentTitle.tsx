@@ -9,13 +9,17 @@ import { getFirearmName } from "@/features/firearms/domain/firearmText";
 import { KIND_ICONS } from "./kindIcons";
 import { StatusBadge } from "./StatusBadge";
 
+interface Props {
+  entry: DocumentEntry;
+  showsFirearm?: boolean;
+  maxScale?: number;
+}
+
 export function DocumentTitle({
   entry: { document, firearm, status },
   showsFirearm,
-}: {
-  entry: DocumentEntry;
-  showsFirearm?: boolean;
-}): ReactNode {
+  maxScale,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const details = [
     showsFirearm && firearm && getFirearmName(t, firearm),
@@ -27,6 +31,7 @@ export function DocumentTitle({
   ];
   return (
     <TitleRow
+      maxScale={maxScale}
       leading={<IconTile icon={KIND_ICONS[document.kind]} />}
       title={t(`documents.kinds.${document.kind}`)}
       badges={<StatusBadge status={status} isArchived={document.archived} />}

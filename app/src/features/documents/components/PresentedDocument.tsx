@@ -27,7 +27,7 @@ export function PresentedDocument({ entry, attachment }: Props): ReactNode {
   return (
     <>
       <View style={styles.pageHeader}>
-        <DocumentTitle entry={publicEntry} />
+        <DocumentTitle entry={publicEntry} maxScale={1.2} />
       </View>
       {attachment ? (
         <PresentedFile attachment={attachment} />

@@ -6,6 +6,7 @@ import { Button } from "@/common/components/Button";
 import { EmptyState } from "@/common/components/EmptyState";
 import { Fab } from "@/common/components/Fab";
 import { Screen } from "@/common/components/Screen";
+import { useTheme } from "@/common/theme/ThemeContext";
 import { useCollection } from "@/features/firearms/hooks/useCollection";
 import { InboxButton } from "@/features/inbox/components/InboxButton";
 
@@ -14,6 +15,7 @@ import { DocumentList } from "../components/DocumentList";
 export function PersonalDocumentsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isCompact } = useTheme();
   const { personalDocuments } = useCollection();
   const hasDocuments =
     personalDocuments.active.length + personalDocuments.archived.length > 0;
@@ -31,7 +33,7 @@ export function PersonalDocumentsScreen(): ReactNode {
   return (
     <Screen
       isTab
-      title={t("documents.personalTitle")}
+      title={t(isCompact ? "common.tabs.documents" : "documents.personalTitle")}
       actions={<InboxButton />}
     >
       <DocumentList group={personalDocuments} emptyState={emptyState} />

@@ -69,9 +69,7 @@ export function NoticeCard({ notice }: { notice: Notice }): ReactNode {
     <Card onPress={() => inbox.open(notice)} style={layout.row}>
       <IconTile icon={text.icon} />
       <View style={layout.grow}>
-        <Text variant={notice.read ? "body" : "bodyStrong"} numberOfLines={3}>
-          {text.title}
-        </Text>
+        <Text variant={notice.read ? "body" : "bodyStrong"}>{text.title}</Text>
         <Text variant="caption" color="textMuted" numberOfLines={2}>
           {[date, text.origin].join(" · ")}
         </Text>

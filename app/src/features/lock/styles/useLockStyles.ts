@@ -16,7 +16,7 @@ export const useLockStyles = createStylesHook(({ colors, isCompact }) => ({
   heading: { alignItems: "center", gap: 2 },
   dots: {
     width: 164,
-    marginVertical: isCompact ? 0 : spacing.md,
+    marginVertical: isCompact ? spacing.xs : spacing.md,
     pointerEvents: "none",
   },
   dot: {

@@ -1,6 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Linking, View } from "react-native";
 import { useStore } from "zustand";
 
 import { useServices } from "@/app/ServicesContext";
@@ -12,6 +13,7 @@ import { Skeleton } from "@/common/components/Skeleton";
 import { Text } from "@/common/components/Text";
 import { showToast } from "@/common/components/Toast";
 import { logFailure } from "@/common/logging";
+import { layout } from "@/common/theme/layout";
 import { useHasActiveMembership } from "@/features/club/hooks/useHasActiveMembership";
 
 import { PlanCard } from "../components/PlanCard";
@@ -59,9 +61,7 @@ export function PlansScreen(): ReactNode {
         {planId === "free" && (
           <Text color="textMuted">{t("plans.introduction")}</Text>
         )}
-        {isPurchasePending && (
-          <Banner icon="clock-outline" message={t("plans.pending")} />
-        )}
+
         {isPartnerInactive && (
           <Banner
             tone="expiring"
@@ -99,6 +99,9 @@ export function PlansScreen(): ReactNode {
             />
           ))
         )}
+        {isPurchasePending && (
+          <Banner icon="clock-outline" message={t("plans.pending")} />
+        )}
         <PlanCard planId="free" isCurrent={planId === "free"} />
         {(entitlement !== null || planId !== "free") && (
           <Button
@@ -115,6 +118,18 @@ export function PlansScreen(): ReactNode {
         <Text variant="caption" color="textMuted" centered>
           {t("plans.terms")}
         </Text>
+        <View style={[layout.wrappingRow, layout.centered]}>
+          <Button
+            variant="text"
+            label={t("plans.termsOfUse")}
+            onPress={() => Linking.openURL(platform.legalUrls.terms)}
+          />
+          <Button
+            variant="text"
+            label={t("plans.privacyPolicy")}
+            onPress={() => Linking.openURL(platform.legalUrls.privacy)}
+          />
+        </View>
       </ScrollContent>
     </Screen>
   );
