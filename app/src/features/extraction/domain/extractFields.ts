@@ -36,11 +36,12 @@ export function extractFields(textPages: TextPage[]): ExtractedFields | null {
 
 function parsePage(page: Page, titleCell: Cell | undefined): ParsedPage {
   assignSections(page, titleCell);
+  const { pairs: allPairs, hasCaptions } = pairLabels(page);
   // The "Arma nº" of the title "Laudo de Arma nº 12" is not a serial.
-  const pairs = pairLabels(page).filter(
+  const pairs = allPairs.filter(
     ({ cell, label }) => cell !== titleCell || label.field !== "serial",
   );
-  return { page, pairs };
+  return { page, pairs, hasCaptions };
 }
 
 function readFields(document: ParsedDocument): ExtractedFields {

@@ -147,6 +147,22 @@ test.each([
     { make: "TAURUS" },
   ],
   ["Nº de série: ABC1234 e ABC1235", { serial: null }],
+  [
+    "Espécie    Marca        Nº Cad.   Unidade\n                        SINARM\nCARABINA   COMPANHIA    2380614   UN\n/ FUZIL    BRASILEIRA DE\n           CARTUCHOS",
+    {
+      firearmType: "long",
+      make: "COMPANHIA BRASILEIRA DE CARTUCHOS",
+      registrationNo: "2380614",
+    },
+  ],
+  [
+    "\n\nEVB472051   2380614\nNº Série    Nº SIGMA\n\n7022        2021\nModelo      Ano",
+    { serial: "EVB472051", model: "7022", registrationNo: "2380614" },
+  ],
+  [
+    "Marca    Série      Valor\nArmsan   64H25317   10,00\n\nICMS     TOTAL\n1,00     8.450,00",
+    { serial: "64H25317" },
+  ],
   ["Espécie: Garrucha", { firearmType: null }],
   [
     "Cadastro SINARM nº 2025/915592290-39",

@@ -25,8 +25,12 @@ const MAX_DESCRIPTION_LENGTH = 160;
 
 const CHECKBOX_START = /[([☐]/;
 
-export function findFirearmMentions({ page, pairs }: ParsedPage): Mention[] {
-  const records = findTableRecords(page);
+export function findFirearmMentions({
+  page,
+  pairs,
+  hasCaptions,
+}: ParsedPage): Mention[] {
+  const records = hasCaptions ? [] : findTableRecords(page);
   const tableLabels = new Set(
     records.flatMap(({ texts }) => [...texts.keys()]),
   );

@@ -8,6 +8,8 @@ export interface ParsedPage {
   page: Page;
   /** In reading order. */
   pairs: Pair[];
+  /** Whether the labels are printed under their values. */
+  hasCaptions: boolean;
 }
 
 /** What the rules of every field start from. */

@@ -92,10 +92,31 @@ function findInColumn(
     const source =
       piece && row.find((candidate) => getOverlap(candidate, piece) > 0);
     if (!piece || !source) continue;
+    // A document's name, which may be a title as wide as the page, heads only what is aligned with it.
+    if (
+      label.field === "number" &&
+      !label.hasNumberWord &&
+      !label.hasColon &&
+      !isAligned(cell, piece) &&
+      row.length > 1 &&
+      headers.length === 1
+    )
+      return undefined;
     const pieceText =
       piece === source ? withWrappedLine(page, source, cell) : piece.text;
     const text = isLabelCell(source) ? undefined : pieceText;
-    if (getOverlap(piece, header) > 0) return text ?? unaligned;
+    const mirrorsHeaders =
+      row === rows[0] &&
+      row.length > 1 &&
+      row.length === headers.length &&
+      !row.some(isLabelCell) &&
+      headers.every(
+        ({ cell: other }) =>
+          other.top < piece.top - piece.fontSize / 2 &&
+          !/\d\d/.test(other.text),
+      );
+    if (mirrorsHeaders || getOverlap(piece, header) > 0)
+      return text ?? unaligned;
     if (row === rows[0]) unaligned = text;
   }
   return unaligned;

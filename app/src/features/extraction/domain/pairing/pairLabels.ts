@@ -4,6 +4,7 @@ import { findKnownMake } from "../values/products";
 import { isValueFor } from "../values/readValue";
 
 import { getTextAbove, getTextBelow, getTextsToRight } from "./adjacent";
+import { areLabelsNearerToTextAbove } from "./captions";
 import { findSecondValue } from "./furtherValues";
 import { getInlineText } from "./inline";
 import type { Pair } from "./pair";
@@ -19,28 +20,35 @@ interface Options {
 }
 
 /** Finds the value of each label: after it in its cell, to its right, below it or above it. */
-export function pairLabels(page: Page): Pair[] {
+export function pairLabels(page: Page): {
+  pairs: Pair[];
+  hasCaptions: boolean;
+} {
   const allOptions = page.flatMap((cell) =>
     cell.labels.flatMap((label) =>
       label.field === "other" ? [] : getOptions(page, cell, label),
     ),
   );
-  const vertical = hasCaptions(allOptions) ? "above" : "below";
+  const hasCaptions = detectCaptions(page, allOptions);
+  const vertical = hasCaptions ? "above" : "below";
   const references = allOptions.filter(
     (options) =>
       getOnlyDirection(options, vertical) && isSelfEvident(options, vertical),
   );
 
-  return allOptions.flatMap((options): Pair[] => {
+  const pairs = allOptions.flatMap((options): Pair[] => {
     const { cell, label, inlineText } = options;
     if (inlineText !== undefined)
       return [{ cell, label, text: inlineText, isProse: !label.hasColon }];
     const firstText = chooseText(options, vertical, references) ?? "";
     const secondText =
-      firstText && findSecondValue(page, cell, label, firstText);
+      firstText &&
+      !hasCaptions &&
+      findSecondValue(page, cell, label, firstText);
     const texts = secondText ? [firstText, secondText] : [firstText];
     return texts.map((text) => ({ cell, label, text, isProse: false }));
   });
+  return { pairs, hasCaptions };
 }
 
 function getOptions(page: Page, cell: Cell, label: Label): Options {
@@ -72,14 +80,20 @@ function getOptions(page: Page, cell: Cell, label: Label): Options {
 }
 
 /** Whether the page prints its labels under the values, like captions. */
-function hasCaptions(allOptions: Options[]): boolean {
+function detectCaptions(page: Page, allOptions: Options[]): boolean {
   let balance = 0;
   for (const { label, texts } of allOptions) {
     if (isFreeText(label) || label.field === "number" || texts.right) continue;
     balance +=
       Number(texts.above !== undefined) - Number(texts.below !== undefined);
   }
-  return balance >= 2;
+  const hasValuesToRight =
+    allOptions.filter(({ texts }) => texts.right).length >
+    allOptions.length / 3;
+  return (
+    balance >= 2 ||
+    (balance >= 0 && !hasValuesToRight && areLabelsNearerToTextAbove(page))
+  );
 }
 
 function isFreeText({ field }: Label): boolean {

@@ -19,7 +19,9 @@ interface Line {
   cells: Cell[];
   pieces: (TextBox | undefined)[];
   top: number;
-  isRecordStart: boolean;
+  bottom: number;
+  /** The columns whose value cannot be the rest of a wrapped one. Empty for a wrapped line. */
+  keyColumns: number[];
 }
 
 // Distances are in font sizes.
@@ -46,7 +48,11 @@ export function findTableRecords(page: Page): TableRecord[] {
     const headers = getHeaders(row);
     if (!isTableHeader(headers)) return;
     const lines = readLines(page, cellIndex, headers);
-    records.push(...groupIntoRecords(lines, headers, cell.fontSize));
+    records.push(
+      ...groupIntoRecords(lines, headers).map((group) =>
+        toRecord(group, headers),
+      ),
+    );
   });
   return records;
 }
@@ -79,7 +85,11 @@ function readLines(page: Page, headerIndex: number, headers: Header[]): Line[] {
     const cell = page[index];
     if (!cell || cell.top - bottom > MAX_ROW_GAP * fontSize) break;
     if (cell.top < headerBottom + fontSize / 2) continue;
-    if (isLabelCell(cell) && findProducts(cell.words).length === 0)
+    if (
+      isLabelCell(cell) &&
+      !isUnit(cell) &&
+      findProducts(cell.words).length === 0
+    )
       endY = cell.top - fontSize / 2;
     body.push(cell);
     bottom = Math.max(bottom, cell.bottom);
@@ -89,63 +99,87 @@ function readLines(page: Page, headerIndex: number, headers: Header[]): Line[] {
     return {
       cells,
       pieces,
-      top: cells[0]?.top ?? 0,
-      isRecordStart: startsRecord(pieces, headers),
+      top: Math.min(...cells.map((cell) => cell.top)),
+      bottom: Math.max(...cells.map((cell) => cell.bottom)),
+      keyColumns: getKeyColumns(pieces, headers),
     };
   });
 }
 
-/** A record fills several columns, one of them with a value that cannot be the rest of another. */
-function startsRecord(
+function getKeyColumns(
   pieces: (TextBox | undefined)[],
   headers: Header[],
-): boolean {
+): number[] {
   const filledCount = pieces.filter(Boolean).length;
-  return (
-    filledCount >= 2 &&
-    headers.some(({ label }, index) => {
-      const text = pieces[index]?.text;
-      if (!label || !text || !describesFirearm(label.field)) return false;
-      const isFreeText =
-        label.field === "make" ||
-        label.field === "model" ||
-        label.field === "calibre";
-      return (
-        (!isFreeText ||
-          (filledCount > headers.length / 2 && /\d/.test(text))) &&
-        isValueFor(label, text)
-      );
-    })
-  );
+  if (filledCount < 2) return [];
+  return headers.flatMap(({ label }, index) => {
+    const text = pieces[index]?.text;
+    if (!label || !text || !describesFirearm(label.field)) return [];
+    const isFreeText =
+      label.field === "make" ||
+      label.field === "model" ||
+      label.field === "calibre";
+    const isDistinctive =
+      !isFreeText || (filledCount > headers.length / 2 && /\d/.test(text));
+    return isDistinctive && isValueFor(label, text) ? [index] : [];
+  });
 }
 
-/** Attaches each wrapped line to the nearest record. The table ends at a line that is near none. */
-function groupIntoRecords(
-  lines: Line[],
-  headers: Header[],
-  fontSize: number,
-): TableRecord[] {
-  const groups: Line[][] = [];
-  let pending: Line[] = [];
-  for (const [index, line] of lines.entries()) {
-    if (line.isRecordStart) {
-      groups.push([...pending, line]);
-      pending = [];
-      continue;
-    }
-    const next = lines[index + 1];
-    const distanceAbove = line.top - (groups.at(-1)?.at(-1)?.top ?? -Infinity);
-    const distanceBelow = next?.isRecordStart ? next.top - line.top : Infinity;
-    const size = Math.max(fontSize, line.cells[0]?.fontSize ?? 0);
+/** Vertically centred cells spread one record over several lines: the next record repeats a column. */
+function findRecordStarts(block: Line[]): Line[] {
+  const starts: Line[] = [];
+  let usedColumns: number[] = [];
+  for (const line of block.filter(({ keyColumns }) => keyColumns.length > 0)) {
     if (
-      Math.min(distanceAbove, distanceBelow) > MAX_WRAP_PITCH * size ||
-      spansColumns(line, headers)
-    )
-      break;
-    if (distanceBelow < TIE_MARGIN * distanceAbove) pending.push(line);
-    else groups.at(-1)?.push(line);
+      starts.length === 0 ||
+      line.keyColumns.some((column) => usedColumns.includes(column))
+    ) {
+      starts.push(line);
+      usedColumns = [];
+    }
+    usedColumns.push(...line.keyColumns);
   }
-  return groups.map((group) => toRecord(group, headers));
+  return starts;
+}
+
+/** Attaches each wrapped line to the nearest record. The table ends at lines that are near none. */
+function groupIntoRecords(lines: Line[], headers: Header[]): Line[][] {
+  const records: Line[][] = [];
+  for (const block of splitIntoBlocks(lines, headers)) {
+    const starts = findRecordStarts(block);
+    if (starts.length === 0) break;
+    const groups = starts.map((): Line[] => []);
+    let index = 0;
+    for (const [position, line] of block.entries()) {
+      const [current, next] = [starts[index], starts[index + 1]];
+      const previous = block[position - 1];
+      const isPastCurrent = current && previous && line.top > current.top;
+      if (
+        next &&
+        (line === next ||
+          (isPastCurrent &&
+            next.top - line.bottom < TIE_MARGIN * (line.top - previous.bottom)))
+      )
+        index++;
+      groups[index]?.push(line);
+    }
+    records.push(...groups);
+  }
+  return records;
+}
+
+/** Runs of lines that are set close together, up to the first line of text across the columns. */
+function splitIntoBlocks(lines: Line[], headers: Header[]): Line[][] {
+  const blocks: Line[][] = [];
+  let bottom = -Infinity;
+  for (const line of lines) {
+    if (line.keyColumns.length === 0 && spansColumns(line, headers)) break;
+    const fontSize = Math.max(...line.cells.map((cell) => cell.fontSize));
+    if (line.top - bottom > MAX_WRAP_PITCH * fontSize) blocks.push([]);
+    blocks.at(-1)?.push(line);
+    bottom = Math.max(bottom, line.bottom);
+  }
+  return blocks;
 }
 
 function spansColumns({ cells }: Line, headers: Header[]): boolean {
@@ -167,4 +201,9 @@ function toRecord(lines: Line[], headers: Header[]): TableRecord {
     );
   });
   return { cells: lines.flatMap(({ cells }) => cells), texts };
+}
+
+/** "UN" is a header, but also the usual value under it. */
+function isUnit({ folded }: Cell): boolean {
+  return /^(?:un|unid|unidade)\.?$/.test(folded);
 }

@@ -1,8 +1,10 @@
 import { TITLES } from "../vocabulary/documents";
+import { MAKES } from "../vocabulary/firearms";
 import {
   LINE_END_CONNECTORS,
   LINE_START_CONNECTORS,
 } from "../vocabulary/grammar";
+import { LABELS } from "../vocabulary/labels";
 
 import { foldText } from "./words";
 
@@ -22,14 +24,20 @@ const LOWER_CASE_WORDS = /\b[a-zà-ú]{4,}\s[a-zà-ú]|\s[a-zà-ú]{2,}\s[a-zà-
 /** Several clauses, as opposed to one value with commas in it, such as an address. */
 const RUNS_ON = /,\s[a-zà-ú]|;\s|[,.]\s[^:,]{1,25}:/;
 
-const TITLE_PHRASES = TITLES.flatMap(({ phrases }) => phrases).map((phrase) =>
-  phrase.split(" "),
+const TITLE_PHRASES = TITLES.flatMap(({ phrases }) => phrases);
+const TITLE_FIRST_WORDS = new Set(
+  TITLE_PHRASES.map((phrase) => phrase.split(" ")[0]),
 );
-const TITLE_FIRST_WORDS = new Set(TITLE_PHRASES.map(([word]) => word));
-const TITLE_WORD_PAIRS = new Set(
-  TITLE_PHRASES.flatMap((words) =>
-    words.slice(1).map((word, index) => `${words[index]} ${word}`),
-  ),
+/** Consecutive words of the known titles, labels and makes. */
+const KNOWN_WORD_PAIRS = new Set(
+  [
+    ...TITLE_PHRASES,
+    ...LABELS.flatMap(({ phrases }) => phrases),
+    ...MAKES,
+  ].flatMap((phrase) => {
+    const words = phrase.split(" ");
+    return words.slice(1).map((word, index) => `${words[index]} ${word}`);
+  }),
 );
 
 export function mustStartParagraph(paragraph: string, line: string): boolean {
@@ -60,9 +68,9 @@ export function isBrokenPhrase(paragraph: string, line: string): boolean {
   )
     return true;
   return (
-    TITLE_WORD_PAIRS.has(`${lastWord} ${firstWord}`) ||
+    KNOWN_WORD_PAIRS.has(`${lastWord} ${firstWord}`.replaceAll(".", "")) ||
     LINE_START_CONNECTORS.has(firstWord) ||
-    /^\(\D+\)$/.test(line)
+    /^\(\D+\)$|^[/&]/.test(line)
   );
 }
 

@@ -12,7 +12,7 @@ const DETACHED_DIGITS =
 const IDENTIFIER = new RegExp(
   `^(?:${PREFIX})?[A-Za-z\\d]+(?:(?:${SEPARATOR})[A-Za-z\\d]+)*(?:${DETACHED_DIGITS})*`,
 );
-const TERMINATOR = /^(?:$|[\s,;:.)\]|"”–—-])/;
+const TERMINATOR = /^(?:$|,(?!\d)|[\s;:.)\]|"”–—-])/;
 const FOREIGN_FORMATS = [
   // A process number, a CNPJ, and a number that its own prefix identifies.
   /^\d{5}\.\d{6}\/\d{4}-\d{2}$/,
