@@ -27,6 +27,7 @@ describe("expiry date", () => {
     "Valid from: 2026-03-20     To: 2029-03-19",
     "Válido de 20 de fevereiro a 19 de março de 2029",
     "6. VALIDADE\n19/03/2029",
+    "Tipo      Série\nPistola   ABC1234\n\n19/03/2029\nVálido até",
     "CPF              VENCIMENTO\n111           19 de março de 2029",
     "Data de\nValidade\n19/03/2029",
   ])("is read from %j", (text) => {
@@ -42,6 +43,7 @@ describe("expiry date", () => {
     "Válido a partir de 19/03/2029",
     "Validade: 31/02/2029",
     "Validade: 03/2029",
+    "Nascimento\n19/03/1989\nValidade",
     "Validade: 19/03/20Z9",
     "Validade: 19/03/2026 a 1?/0#/2029",
     "Validade do CR: 19/03/2029",

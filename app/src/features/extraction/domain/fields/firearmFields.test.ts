@@ -239,3 +239,14 @@ V78368818            1639401`);
     registrationNo: "1639401",
   });
 });
+
+test("tells an all-digit serial from the SIGMA number by their order on an unlabelled CRAF", () => {
+  const fields = extractFromLayout(
+    "ESPINGARDA   AMANTINO\n20   9671613   2701408",
+  );
+  expect(fields).toMatchObject({
+    calibre: "20",
+    serial: "9671613",
+    registrationNo: "2701408",
+  });
+});

@@ -38,6 +38,10 @@ test.each([
   ["# DECLARAÇÃO DE FILIAÇÃO Nº 094/2026\nClube de Tiro Exemplo", "094/2026"],
   ["# LAUDO TÉCNICO DE ARMA Nº 1204", "1204"],
   ["# CERTIFICADO DE REGISTRO\nNº CR: 000.903.1 18-52", "000.903.118-52"],
+  [
+    "# Firearm Registration Certificate\nCertificate number NF/23828/T",
+    "NF/23828/T",
+  ],
   ["# Firearms Licence\nLicence number      FL-20931", "FL-20931"],
 ])("reads the number of %j", (layout, expected) => {
   expect(extractFromLayout(layout)?.number).toBe(expected);

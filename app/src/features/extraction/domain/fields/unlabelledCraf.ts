@@ -1,6 +1,7 @@
 import { FIREARM_TYPES } from "@/features/firearms/domain/firearm";
 
 import { EMPTY_FIELDS, type ExtractedFields } from "../extractedFields";
+import { groupIntoRows } from "../layout/textBox";
 import type { Cell, Page } from "../text/page";
 import { findCalibreStart, readCalibre } from "../values/calibres";
 import { findDates } from "../values/dates";
@@ -8,8 +9,9 @@ import { findKnownMake, findProducts } from "../values/products";
 
 import { chooseValue } from "./candidates";
 
-const SERIAL = /^(?:\d?[A-Z]{1,3}[ -]?\d{5,8})$/;
+const IDENTIFIER = /^(?=(?:\D*\d){4})[A-Z\d]{1,4}[ -]?[A-Z\d]{4,9}$/;
 const SIGMA_NUMBER = /^\d{6,7}$/;
+const BARE_CALIBRE = /^\d{2,3}(?:$| ?\()/;
 const MAX_VALIDITY_YEARS = 10;
 
 /**
@@ -17,23 +19,24 @@ const MAX_VALIDITY_YEARS = 10;
  * form alone, so a field is filled only if exactly one cell has that form.
  */
 export function extractUnlabelledCraf(pages: Page[]): ExtractedFields | null {
-  const cells = pages.flat();
-  const chooseCell = (
-    read: (cell: Cell) => string | null | undefined | false,
-  ): string | null =>
-    chooseValue(
-      cells
-        .flatMap((cell) => read(cell) || [])
-        .map((value) => ({ value, rank: 0 })),
-    );
-
-  const product = chooseCell(
-    ({ words }) => words.length <= 2 && findProducts(words)[0]?.meaning,
+  const cells = pages.flatMap((page) => groupIntoRows(page).flat());
+  const product = chooseText(
+    cells.flatMap(
+      ({ words }) =>
+        (words.length <= 2 && findProducts(words)[0]?.meaning) || [],
+    ),
   );
   const firearmType = FIREARM_TYPES.find((type) => type === product);
-  const serial = chooseCell(({ text }) => SERIAL.test(text) && text);
-  const sigmaNumber = chooseCell(({ text }) => SIGMA_NUMBER.test(text) && text);
-  if (!firearmType || !serial || !sigmaNumber) return null;
+  // The holder's numbers come before the species.
+  const firearmCells = cells.slice(
+    cells.findIndex(({ words }) => findProducts(words).length > 0),
+  );
+  const identifiers = firearmCells
+    .map(({ text }) => text)
+    .filter((text) => IDENTIFIER.test(text));
+  // The form prints the serial, which can be all digits too, before the SIGMA number.
+  const sigmaNumber = identifiers.findLast((text) => SIGMA_NUMBER.test(text));
+  if (!firearmType || !sigmaNumber || identifiers.length !== 2) return null;
   return {
     ...EMPTY_FIELDS,
     ...readDates(cells),
@@ -41,14 +44,26 @@ export function extractUnlabelledCraf(pages: Page[]): ExtractedFields | null {
     number: sigmaNumber,
     registrationNo: sigmaNumber,
     firearmType,
-    serial,
-    make: chooseCell(({ text }) => findKnownMake(text)?.start === 0 && text),
-    calibre: chooseCell(
-      ({ text, folded }) =>
-        (findCalibreStart(folded) === 0 || /permitido|restrito/.test(folded)) &&
-        readCalibre(text, false),
+    serial: identifiers.find((text) => text !== sigmaNumber) ?? null,
+    make: chooseText(
+      cells
+        .map(({ text }) => text)
+        .filter((text) => findKnownMake(text)?.start === 0),
+    ),
+    calibre: chooseText(
+      cells
+        .filter(isCalibre)
+        .flatMap(({ text }) => readCalibre(text, false) ?? []),
     ),
   };
+}
+
+function chooseText(texts: string[]): string | null {
+  return chooseValue(texts.map((value) => ({ value, rank: 0 })));
+}
+
+function isCalibre({ folded }: Cell): boolean {
+  return findCalibreStart(folded) === 0 || BARE_CALIBRE.test(folded);
 }
 
 function readDates(cells: Cell[]): Partial<ExtractedFields> {

@@ -30,6 +30,7 @@ const WORD_GAP = 0.12;
 const PDF_COLUMN_GAP = 0.9;
 const RECOGNIZED_COLUMN_GAP = 1.1;
 
+const SPACED_LETTERS = /^(?:[A-ZÀ-Ú] )+[A-ZÀ-Ú]$/;
 const LETTER_SPACED = /^(?:\S ){4,}\S$/;
 
 /** Joins fragments into single-line boxes, grouped by row, in reading order. */
@@ -116,7 +117,9 @@ function joinAdjacentBoxes(row: TextBox[], isRecognized: boolean): TextBox[] {
     const gap = box
       ? (next.left - box.right) / Math.max(box.fontSize, next.fontSize)
       : Infinity;
-    if (box && gap < columnGap) {
+    const isSpacedOut =
+      box && SPACED_LETTERS.test(box.text) && SPACED_LETTERS.test(next.text);
+    if (box && gap < (isSpacedOut ? 2 * columnGap : columnGap)) {
       appendBox(box, next, isRecognized || Math.abs(gap) > WORD_GAP ? " " : "");
     } else {
       joined.push(next);

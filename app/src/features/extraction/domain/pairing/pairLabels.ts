@@ -4,7 +4,7 @@ import { findKnownMake } from "../values/products";
 import { isValueFor } from "../values/readValue";
 
 import { getTextAbove, getTextBelow, getTextsToRight } from "./adjacent";
-import { areLabelsNearerToTextAbove } from "./captions";
+import { areLabelsNearerToTextAbove, isLoneCaption } from "./captions";
 import { findSecondValue } from "./furtherValues";
 import { getInlineText } from "./inline";
 import type { Pair } from "./pair";
@@ -40,7 +40,10 @@ export function pairLabels(page: Page): {
     const { cell, label, inlineText } = options;
     if (inlineText !== undefined)
       return [{ cell, label, text: inlineText, isProse: !label.hasColon }];
-    const firstText = chooseText(options, vertical, references) ?? "";
+    const firstText =
+      chooseText(options, vertical, references) ??
+      getCaptionedText(page, options) ??
+      "";
     const secondText =
       firstText &&
       !hasCaptions &&
@@ -94,6 +97,14 @@ function detectCaptions(page: Page, allOptions: Options[]): boolean {
     balance >= 2 ||
     (balance >= 0 && !hasValuesToRight && areLabelsNearerToTextAbove(page))
   );
+}
+
+/** A page can caption a few values, such as the dates beside its signature. */
+function getCaptionedText(
+  page: Page,
+  { cell, texts }: Options,
+): string | undefined {
+  return texts.above && isLoneCaption(page, cell) ? texts.above : undefined;
 }
 
 function isFreeText({ field }: Label): boolean {

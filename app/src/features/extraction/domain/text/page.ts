@@ -6,8 +6,8 @@ import type { Section } from "../vocabulary/sections";
 
 import { findLabels, isListMarker, type Label } from "./labels";
 import { type Heading, readHeading } from "./sections";
-import { correctWords } from "./spelling";
-import { foldText, splitWords, type Word } from "./words";
+import { readWords } from "./spelling";
+import { foldText, type Word } from "./words";
 
 /** A text box with its words and labels identified. */
 export interface Cell extends TextBox {
@@ -47,8 +47,7 @@ export function isLabelCell({ labels, folded, heading }: Cell): boolean {
 
 function toCell(box: TextBox): Cell {
   const folded = foldText(box.text);
-  const printedWords = splitWords(box.text, folded);
-  const words = box.isNoisy ? correctWords(printedWords) : printedWords;
+  const words = readWords(box.text, folded, box.isNoisy);
   const { text, left, right, top, bottom, fontSize, spans, isNoisy } = box;
   const labels = findLabels(folded, words);
   const heading = readHeading(box, folded, words);

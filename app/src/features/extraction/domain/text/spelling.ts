@@ -10,7 +10,7 @@ import {
 import { LABELS } from "../vocabulary/labels";
 import { SECTION_HEADINGS } from "../vocabulary/sections";
 
-import { NUMBER_KEY, type Word } from "./words";
+import { NUMBER_KEY, removeStopWords, splitAllWords, type Word } from "./words";
 
 const MIN_LENGTH_FOR_EDIT = 5;
 const MAX_JOINED_LENGTH = 60;
@@ -27,6 +27,12 @@ const KNOWN_WORDS = new Set(
   ]
     .join(" ")
     .split(" "),
+);
+
+const KNOWN_PREFIXES = new Set(
+  [...KNOWN_WORDS].flatMap((word) =>
+    [...word].map((_letter, length) => word.slice(0, length)),
+  ),
 );
 
 /** Words of values, which are never corrected: "March" is one edit away from "marca". */
@@ -49,52 +55,83 @@ const MISREAD_CHARACTERS: Record<string, string> = {
 
 let wordsByVariant: Map<string, string[]> | undefined;
 
-/** Repairs the vocabulary words that OCR misspelt, split or joined. */
-export function correctWords(words: Word[]): Word[] {
-  return joinSplitWords(words).flatMap((word) => {
-    if (MISREAD_NUMBER_WORDS.has(word.key))
-      return [{ ...word, key: NUMBER_KEY, isCorrected: true }];
-    if (
-      KNOWN_WORDS.has(word.key) ||
-      VALUE_WORDS.has(word.key) ||
-      !/[a-z].*[a-z].*[a-z]/.test(word.key)
-    )
-      return [word];
-    const keys = splitJoinedWords(word.key);
-    const key = keys?.some(
-      (part) => STOP_WORDS.has(part) || NUMBER_WORDS.has(part),
-    )
-      ? undefined
-      : findSimilarWord(word.key);
-    if (key) return [{ ...word, key, isCorrected: true }];
-    return keys ? toWords(keys, word) : [word];
-  });
+/** The words of `text`, with vocabulary words repaired: split ones, and in noisy text misspelt or joined ones. */
+export function readWords(
+  text: string,
+  folded: string,
+  isNoisy: boolean,
+): Word[] {
+  const printed = splitAllWords(text, folded);
+  const words =
+    isNoisy || text.length <= MAX_JOINED_LENGTH * 2
+      ? joinSplitWords(printed, folded)
+      : printed;
+  return removeStopWords(isNoisy ? words.flatMap(correctWord) : words);
 }
 
-function joinSplitWords(words: Word[]): Word[] {
+function correctWord(word: Word): Word[] {
+  if (MISREAD_NUMBER_WORDS.has(word.key))
+    return [{ ...word, key: NUMBER_KEY, isCorrected: true }];
+  if (
+    KNOWN_WORDS.has(word.key) ||
+    VALUE_WORDS.has(word.key) ||
+    !/[a-z].*[a-z].*[a-z]/.test(word.key)
+  )
+    return [word];
+  const keys = splitJoinedWords(word.key);
+  const isPhrase = keys?.some(
+    (part) => STOP_WORDS.has(part) || NUMBER_WORDS.has(part),
+  );
+  const key = isPhrase ? undefined : findSimilarWord(word.key);
+  if (key) return [{ ...word, key, isCorrected: true }];
+  return keys ? toWords(keys, word) : [word];
+}
+
+/** Both OCR and pdf.js take the gaps in letter-spaced type for spaces: "CERTIFIC ADO". */
+function joinSplitWords(words: Word[], folded: string): Word[] {
   const joined: Word[] = [];
-  for (const word of words) {
-    const previous = joined.at(-1);
-    const key = `${previous?.key}${word.key}`;
-    const areBothKnown =
-      KNOWN_WORDS.has(word.key) && KNOWN_WORDS.has(previous?.key ?? "");
-    if (
-      previous?.end === word.start - 1 &&
-      !areBothKnown &&
-      key.length >= MIN_LENGTH_FOR_EDIT &&
-      KNOWN_WORDS.has(key)
-    ) {
-      joined[joined.length - 1] = {
-        ...previous,
-        key,
-        end: word.end,
-        isCorrected: true,
-      };
-    } else {
-      joined.push(word);
-    }
-  }
+  let lastIndex = -1;
+  words.forEach((word, index) => {
+    if (index <= lastIndex) return;
+    lastIndex = findLastPiece(words, index, folded);
+    const end = words[lastIndex]?.end ?? word.end;
+    const key =
+      lastIndex === index
+        ? word.key
+        : folded.slice(word.start, end).replaceAll(" ", "");
+    joined.push(lastIndex === index ? word : { ...word, key, end });
+  });
   return joined;
+}
+
+/** The end of the longest run of pieces from `firstIndex` that spells a known word. */
+function findLastPiece(
+  words: Word[],
+  firstIndex: number,
+  folded: string,
+): number {
+  let lastIndex = firstIndex;
+  let spelling = "";
+  let hasFragment = false;
+  for (let index = firstIndex; ; index++) {
+    const word = words[index];
+    if (
+      !word ||
+      (spelling &&
+        (!KNOWN_PREFIXES.has(spelling) ||
+          folded.slice(words[index - 1]?.end, word.start) !== " "))
+    )
+      return lastIndex;
+    const piece = folded.slice(word.start, word.end);
+    spelling += piece;
+    hasFragment ||= piece.length === 1 || !KNOWN_WORDS.has(piece);
+    if (
+      hasFragment &&
+      KNOWN_WORDS.has(spelling) &&
+      (spelling.length > 3 || STOP_WORDS.has(spelling))
+    )
+      lastIndex = index;
+  }
 }
 
 /** The only known word that looks the same as `key`, or else the only one within one edit. */
@@ -170,19 +207,17 @@ function splitJoinedWords(key: string): string[] | undefined {
 
 function toWords(keys: string[], source: Word): Word[] {
   let end = source.start;
-  return keys.flatMap((part) => {
+  return keys.map((part) => {
     const start = end;
     end += part.length;
-    if (STOP_WORDS.has(part)) return [];
+
     const key = NUMBER_WORDS.has(part) ? NUMBER_KEY : part;
-    return [
-      {
-        key,
-        start,
-        end,
-        followsBreak: source.followsBreak && start === source.start,
-        isCorrected: true,
-      },
-    ];
+    return {
+      key,
+      start,
+      end,
+      followsBreak: source.followsBreak && start === source.start,
+      isCorrected: true,
+    };
   });
 }

@@ -28,7 +28,7 @@ const SPECIAL_FOLDS: Record<string, string> = {
  * not a label; any other word; a break.
  */
 const TOKEN =
-  /n\. ?[ºo](?![a-z])|[a-z]{5,}(?=\d\d)|[a-z]{1,4}-\d+|[a-z0-9]+º?|[#:,;]/g;
+  /n\. ?[ºo](?![a-z])|[a-z]{5,}(?=\d\d)|(?:[a-z]{1,4}[-/])+[a-z]{0,3}\d[a-z\d]*|\d+(?:[-/][a-z\d]+)+|[a-z0-9]+º?|[#:,;]/g;
 
 /** Lower case without accents, character for character, so offsets stay valid in the original. */
 export function foldText(text: string): string {
@@ -37,6 +37,22 @@ export function foldText(text: string): string {
 
 /** The words of `text`, without stop words. `folded` is `foldText(text)`. */
 export function splitWords(text: string, folded: string): Word[] {
+  return removeStopWords(splitAllWords(text, folded));
+}
+
+export function removeStopWords(words: Word[]): Word[] {
+  const kept: Word[] = [];
+  let followsBreak = false;
+  for (const word of words) {
+    followsBreak ||= word.followsBreak;
+    if (STOP_WORDS.has(word.key)) continue;
+    kept.push(followsBreak ? { ...word, followsBreak } : word);
+    followsBreak = false;
+  }
+  return kept;
+}
+
+export function splitAllWords(text: string, folded: string): Word[] {
   const words: Word[] = [];
   let followsBreak = false;
   TOKEN.lastIndex = 0;
@@ -44,7 +60,7 @@ export function splitWords(text: string, folded: string): Word[] {
     const token = match[0];
     if (token === ":" || token === "," || token === ";") {
       followsBreak = true;
-    } else if (!STOP_WORDS.has(token)) {
+    } else {
       const start = match.index;
       const key = isNumberWord(token, text, start) ? NUMBER_KEY : token;
       words.push({

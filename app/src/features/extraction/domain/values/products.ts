@@ -4,7 +4,7 @@ import {
   getEntries,
   type PhraseMatch,
 } from "../text/phrases";
-import { correctWords } from "../text/spelling";
+import { readWords } from "../text/spelling";
 import { foldText, splitWords, type Word } from "../text/words";
 import { MAKES, type Product, PRODUCT_NOUNS } from "../vocabulary/firearms";
 
@@ -49,7 +49,7 @@ export function readProduct(text: string): Product | null {
   const matches =
     exactMatches.length > 0 || words.length > 3
       ? exactMatches
-      : findProducts(correctWords(words));
+      : findProducts(readWords(selected, foldText(selected), true));
   const [first] = matches;
   if (!first || first.wordIndex > 4) return null;
   const hasAlternative = matches.some(
