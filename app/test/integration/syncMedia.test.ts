@@ -1,3 +1,4 @@
+import { listFiles } from "../support/phone";
 import { respondWith } from "../support/server/NetworkProxy";
 import {
   closePhones,
@@ -18,10 +19,6 @@ const NGINX_413 = respondWith(
 
 const getTransferState = (phone: TestPhone) =>
   phone.services.mediaTransfer.store.getState()[SHA256];
-const listFiles = (
-  { platform: { fileStore } }: TestPhone,
-  root: "cache" | "documents",
-) => fileStore.listTree(fileStore.getUri(root, ""));
 
 async function createPairWithUpload() {
   const [first, second] = await createPhonePair();
@@ -42,8 +39,8 @@ describe("an attachment", () => {
       SHA256,
     );
     expect([
-      ...listFiles(first, "cache"),
-      ...listFiles(second, "cache"),
+      ...listFiles(first.platform, "cache"),
+      ...listFiles(second.platform, "cache"),
     ]).toEqual([]);
   });
 
@@ -80,7 +77,7 @@ describe("an attachment", () => {
     await second.deleteDocument(documentId);
     await syncInOrder(second, first);
 
-    expect(listFiles(first, "documents")).toEqual([]);
+    expect(listFiles(first.platform, "documents")).toEqual([]);
   });
 
   it("leaves no file when it is deleted during its download", async () => {
@@ -93,7 +90,7 @@ describe("an attachment", () => {
     await second.sync();
 
     expect(second.records.attachments).toEqual([]);
-    expect(listFiles(second, "documents")).toEqual([]);
+    expect(listFiles(second.platform, "documents")).toEqual([]);
   });
 });
 
@@ -109,7 +106,7 @@ describe("a download", () => {
 
     expect(second.getAttachmentOf(documentId).localPath).toBeNull();
     expect(getTransferState(second)).toBe("failed");
-    expect(listFiles(second, "documents")).toEqual([]);
+    expect(listFiles(second.platform, "documents")).toEqual([]);
   });
 
   it("names a full disk as the cause", async () => {

@@ -137,7 +137,7 @@ describe("an attachment's row", () => {
     await openDocument(phone);
     expect(await screen.findByText("Too large to sync")).toBeOnTheScreen();
 
-    await press("Try syncing permit.pdf again");
+    await press("Try again");
 
     await waitFor(() =>
       expect(phone.getAttachmentOf(documentId).remoteKey).not.toBeNull(),

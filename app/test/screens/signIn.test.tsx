@@ -5,13 +5,7 @@ import { respondWith } from "../support/server/NetworkProxy";
 import { openSettings } from "../support/server/onlineApp";
 import { closePhones, createPdf, TestPhone } from "../support/server/TestPhone";
 import { createEmail, readMailedCode } from "../support/server/testServer";
-import {
-  chooseOption,
-  leaveAppFor,
-  openTab,
-  press,
-  typeText,
-} from "../support/user";
+import { leaveAppFor, openTab, press, typeText } from "../support/user";
 
 afterEach(async () => {
   await cleanup();
@@ -41,7 +35,7 @@ test("without an account the app sends no request", async () => {
   phone.platform.device.setOnline(true);
   await openTab("Collection");
   await press("Add firearm");
-  await chooseOption("Type", "Pistol");
+  await press("Pistol", "radio");
   await typeText("Serial", "AB123");
   await press("Save");
   await screen.findByText("Present documents");

@@ -11,7 +11,7 @@ import { buffer } from "node:stream/consumers";
 
 import { getServerUrl } from "./testServer";
 
-export interface Reply {
+interface Reply {
   status: number;
   body: Buffer | string;
 }

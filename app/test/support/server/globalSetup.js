@@ -30,6 +30,8 @@ function spawnServer() {
 module.exports = async function startLauncher() {
   let server;
   const launcher = createServer((_request, response) => {
+    // An idle connection would time out while Jest compiles, and reset the next request.
+    response.setHeader("Connection", "close");
     server ??= spawnServer();
     server.readyLine.then(
       (line) => response.end(line),

@@ -9,13 +9,12 @@ export const account = {
   signedIn: "Signed in",
   email: {
     title: "Your collection on every phone",
-    message:
-      "Enter your email and we will send you a code. If you belong to a partner club, use the email that the club has.",
+    message: "Enter your email and we will send you a code.",
     label: "Email",
     submit: "Send code",
     sending: "Sending…",
     footnote:
-      "New here? The code creates your account. Sync needs Premium; Coldre works without an account.",
+      "New here? The code creates your account. If you belong to a partner club, use the email that the club has. Sync needs Premium.",
   },
   code: {
     title: "Check your email",

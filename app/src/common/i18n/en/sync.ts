@@ -39,6 +39,5 @@ export const sync = {
     awaitingOtherPhone: "Waiting for your other phone to upload it",
     needsSignIn: "Sign in to download it",
     needsPlan: "Downloading it needs Premium",
-    retry: "Try syncing {{name}} again",
   },
 } as const;

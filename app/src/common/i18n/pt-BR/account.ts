@@ -13,13 +13,12 @@ export const account: Translation<typeof source> = {
   signedIn: "Você entrou na conta",
   email: {
     title: "Seu acervo em todos os celulares",
-    message:
-      "Informe seu e-mail para receber um código. Se você é filiado a um clube parceiro, use o e-mail cadastrado no clube.",
+    message: "Informe seu e-mail para receber um código.",
     label: "E-mail",
     submit: "Enviar código",
     sending: "Enviando…",
     footnote:
-      "Primeira vez? O código cria a sua conta. A sincronização requer o Premium; o Coldre funciona sem conta.",
+      "Primeira vez? O código cria a sua conta. Se você é filiado a um clube parceiro, use o e-mail cadastrado nele. A sincronização requer o Premium.",
   },
   code: {
     title: "Confira seu e-mail",

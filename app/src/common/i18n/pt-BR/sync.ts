@@ -43,6 +43,5 @@ export const sync: Translation<typeof source> = {
     awaitingOtherPhone: "Aguardando o envio pelo seu outro celular",
     needsSignIn: "Entre na conta para baixar",
     needsPlan: "O download requer o Premium",
-    retry: "Tentar sincronizar {{name}} de novo",
   },
 };

@@ -1,14 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
 import { useStore } from "zustand";
 
 import { useServices } from "@/app/ServicesContext";
-import { Icon, type IconName } from "@/common/components/Icon";
-import { Text } from "@/common/components/Text";
-import { Touchable } from "@/common/components/Touchable";
-import { layout } from "@/common/theme/layout";
+import { Banner } from "@/common/components/Banner";
+import type { IconName } from "@/common/components/Icon";
+import type { Tone } from "@/common/theme/tokens";
 import type { Attachment } from "@/features/attachments/domain/attachment";
 
 import { isPlanFailure } from "../domain/syncFailure";
@@ -17,19 +14,17 @@ import {
   type SyncAccess,
   type TransferStatus as Status,
 } from "../domain/transfer";
-import { syncStyles } from "../styles/syncStyles";
 
-const FAILURE = { icon: "cloud-alert", isFailure: true } as const;
+const FAILURE = { icon: "cloud-alert", tone: "expiring" } as const;
 
-/** A status without an icon shows a spinner. */
-const APPEARANCES: Record<Status, { icon?: IconName; isFailure?: boolean }> = {
-  uploading: {},
-  downloading: {},
-  uploadWaiting: { icon: "cloud-upload-outline" },
-  downloadWaiting: { icon: "cloud-download-outline" },
-  awaitingOtherPhone: { icon: "cloud-clock-outline" },
-  needsSignIn: { icon: "cloud-off-outline" },
-  needsPlan: { icon: "cloud-lock-outline" },
+const APPEARANCES: Record<Status, { icon: IconName; tone: Tone }> = {
+  uploading: { icon: "progress-upload", tone: "primary" },
+  downloading: { icon: "progress-download", tone: "primary" },
+  uploadWaiting: { icon: "cloud-upload-outline", tone: "neutral" },
+  downloadWaiting: { icon: "cloud-download-outline", tone: "neutral" },
+  awaitingOtherPhone: { icon: "cloud-clock-outline", tone: "neutral" },
+  needsSignIn: { icon: "cloud-off-outline", tone: "neutral" },
+  needsPlan: { icon: "cloud-lock-outline", tone: "neutral" },
   uploadFailed: FAILURE,
   downloadFailed: FAILURE,
   tooLarge: FAILURE,
@@ -56,41 +51,21 @@ export function TransferStatus({
 }): ReactNode {
   const { t } = useTranslation();
   const { mediaTransfer } = useServices();
-  const { name, sha256 } = attachment;
+  const { sha256 } = attachment;
   const state = useStore(mediaTransfer.store, (states) => states[sha256]);
   const status = getTransferStatus(attachment, state, useSyncAccess());
   if (!status) return null;
 
-  const { icon, isFailure } = APPEARANCES[status];
-  const color = isFailure ? "expired" : "textMuted";
+  const appearance = APPEARANCES[status];
+  const retry = {
+    label: t("common.retry"),
+    onPress: () => mediaTransfer.retryFile(sha256),
+  };
   return (
-    <View>
-      <View style={syncStyles.transfer}>
-        {icon ? (
-          <Icon name={icon} size={16} color={color} />
-        ) : (
-          <ActivityIndicator size={14} aria-hidden />
-        )}
-        <Text
-          variant="caption"
-          color={color}
-          aria-live="polite"
-          style={syncStyles.transferLabel}
-        >
-          {t(`sync.transfer.${status}`)}
-        </Text>
-      </View>
-      {isFailure && (
-        <Touchable
-          aria-label={t("sync.transfer.retry", { name })}
-          onPress={() => void mediaTransfer.retryFile(sha256)}
-          style={[syncStyles.retry, layout.centered]}
-        >
-          <Text variant="captionStrong" color="primary">
-            {t("common.retry")}
-          </Text>
-        </Touchable>
-      )}
-    </View>
+    <Banner
+      {...appearance}
+      message={t(`sync.transfer.${status}`)}
+      action={appearance === FAILURE ? retry : undefined}
+    />
   );
 }
