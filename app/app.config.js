@@ -15,8 +15,7 @@ const UNUSED_ANDROID_PERMISSIONS = [
 ];
 
 /** The address is compiled into the app, so a release must not be built without it. */
-function readUrl(variableName) {
-  const url = process.env[variableName];
+function validateUrl(variableName, url) {
   const isRelease = process.env.NODE_ENV === "production";
   if ((url || isRelease) && !/^https:\/\/[^/\s]+/.test(url ?? "")) {
     throw new Error(
@@ -40,8 +39,11 @@ module.exports = {
     "pt-BR": "./assets/locales/pt-BR.json",
   },
   extra: {
-    apiUrl: readUrl("API_URL")?.replace(/\/+$/, ""),
-    legalUrls: { terms: readUrl("TERMS_URL"), privacy: readUrl("PRIVACY_URL") },
+    apiUrl: validateUrl("API_URL", process.env.API_URL)?.replace(/\/+$/, ""),
+    legalUrls: {
+      terms: validateUrl("TERMS_URL", process.env.TERMS_URL),
+      privacy: validateUrl("PRIVACY_URL", process.env.PRIVACY_URL),
+    },
   },
   updates: { enabled: false },
   ios: {

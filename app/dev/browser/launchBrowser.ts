@@ -14,5 +14,9 @@ export function launchBrowser(): Promise<Browser> {
   if (!executablePath) {
     throw new Error("Cannot find Chromium. Install it, or set CHROMIUM_PATH.");
   }
-  return chromium.launch({ executablePath });
+  // Phones do not hint glyphs, and hinting shifts baselines.
+  return chromium.launch({
+    executablePath,
+    args: ["--font-render-hinting=none"],
+  });
 }

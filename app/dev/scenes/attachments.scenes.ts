@@ -74,6 +74,16 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: "attach-disk-full",
+    async arrange(app) {
+      await app.page.evaluate(
+        () => (previewPlatform.fileStore.capacityBytes = 0),
+      );
+      await attachToNewDocument(app, await createPermitPdf());
+      await app.waitFor(app.t("attachments.failures.diskFull"));
+    },
+  },
+  {
     name: "viewer-pdf",
     query: { network: "offline" },
     async arrange(app) {

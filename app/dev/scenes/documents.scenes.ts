@@ -82,6 +82,20 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: "document-form-save-failed",
+    async arrange(app) {
+      await openPistolDocument(app, "transit");
+      await app.tap(app.t("documents.edit"));
+      await app.fill(app.t("documents.fields.number"), "2026004419");
+      await app.page.evaluate(() => {
+        previewPlatform.keyValueStore.multiSet = () =>
+          Promise.reject(new Error("disk is full"));
+      });
+      await app.tap(app.t("common.save"));
+      await app.waitFor(app.t("common.saveFailed"));
+    },
+  },
+  {
     name: "document-renew",
     async arrange(app) {
       await openPistolDocument(app, "transit");

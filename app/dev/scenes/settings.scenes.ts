@@ -35,6 +35,16 @@ export const scenes: Scene[] = [
     arrange: (app) => openSetting(app, app.t("plans.title")),
   },
   {
+    name: "plans-loading",
+    query: { data: "empty" },
+    async arrange(app) {
+      await app.page.evaluate(() => {
+        previewPlatform.billing.getPlans = () => new Promise(() => undefined);
+      });
+      await openSetting(app, app.t("plans.title"));
+    },
+  },
+  {
     name: "plans-pending",
     query: { data: "empty" },
     async arrange(app) {

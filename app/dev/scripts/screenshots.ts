@@ -51,7 +51,7 @@ function getPicturePath(
 async function savePicture(page: Page, picturePath: string): Promise<void> {
   await page.waitForTimeout(ANIMATION_MS);
   await sharp(await page.screenshot())
-    .png({ palette: true, effort: 4 })
+    .png({ palette: true, dither: 0.4 })
     .toFile(picturePath);
 }
 

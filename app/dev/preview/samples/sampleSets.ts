@@ -15,7 +15,7 @@ export interface SampleDocument {
   files?: ("pdf" | "jpeg")[];
 }
 
-export interface SampleFirearm extends FirearmFields {
+interface SampleFirearm extends FirearmFields {
   isFromClub?: boolean;
   documents: SampleDocument[];
 }

@@ -15,7 +15,8 @@ import {
 
 import type { PhotoViewProps } from "../fileViews";
 
-const MAX_SCALE = 5;
+/** Also the scale of a double tap. */
+const MAX_SCALE = 3;
 
 export function PhotoView({ uri, onError }: PhotoViewProps): ReactElement {
   const zoom = useRef<ResumableZoomRefType>(null);
