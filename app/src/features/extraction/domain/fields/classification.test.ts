@@ -14,6 +14,10 @@ test.each([
   ["# CERTIFIC ADO DE R EGISTRO", "cr"],
   ["# CERTIFICA DO D E REGISTRO DE AR MA", "craf"],
   ["# G U I A  D E  T R Á F E G O", "transit"],
+  [
+    "Associação Miragem, CR 461824, CNPJ 29.722.433/0001-92\nComprovante de Habitualidade",
+    "other",
+  ],
   ["Certificado de Registro - CR", "cr"],
   ["# Firearms Licence", "cr"],
   ["# AUTORIZAÇÃO PARA TRÁFEGO DE PRODUTOS CONTROLADOS", "transit"],

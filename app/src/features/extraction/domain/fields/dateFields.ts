@@ -1,9 +1,13 @@
-import { type CalendarDate, countDays } from "@/common/dates/calendarDate";
+import {
+  addDays,
+  type CalendarDate,
+  countDays,
+} from "@/common/dates/calendarDate";
 
 import type { Pair } from "../pairing/pair";
 import type { Cell, Page } from "../text/page";
 import { createPhraseIndex, findPhrases } from "../text/phrases";
-import { type DateOrder, inferDateOrder } from "../values/dates";
+import { type DateOrder, findDates, inferDateOrder } from "../values/dates";
 import {
   findPeriod,
   type Period,
@@ -44,9 +48,13 @@ export function extractDates(document: ParsedDocument): Dates {
   const issueDate = chooseValue(
     candidates.filter(({ field }) => field === "issueDate"),
   );
-  const expiryDate = chooseValue(
-    candidates.filter(({ field }) => field === "expiryDate"),
+  const expiryCandidates = candidates.filter(
+    ({ field }) => field === "expiryDate",
   );
+  const expiryDate =
+    issueDate && expiryCandidates.length === 0
+      ? findAnniversary(document, issueDate, order)
+      : chooseValue(expiryCandidates);
   if (!issueDate || !expiryDate) return { issueDate, expiryDate };
   const dayCount = countDays(issueDate, expiryDate);
   // One of the two was misread, and nothing shows which.
@@ -106,6 +114,33 @@ function readPair(
   return hasColon || isStandalone
     ? [{ field, value: null, rank: rank + penalty + UNUSABLE_VALUE_PENALTY }]
     : [];
+}
+
+/** Where OCR lost the label, a lone date a whole number of years after the issue date is the expiry. */
+function findAnniversary(
+  { pages, expiry }: ParsedDocument,
+  issueDate: CalendarDate,
+  order: DateOrder,
+): CalendarDate | null {
+  if (expiry !== "always") return null;
+  const candidates = pages.flatMap(({ page, pairs }) =>
+    page.flatMap(({ text, folded, isNoisy }) => {
+      const [match] = isNoisy ? findDates(folded, order) : [];
+      if (
+        !match?.date ||
+        match.end - match.start < folded.length ||
+        match.date <= issueDate
+      )
+        return [];
+      const isAnniversary = [match.date, addDays(match.date, 1)].some(
+        (date) => date.slice(5) === issueDate.slice(5),
+      );
+      return isAnniversary && !pairs.some((pair) => pair.text === text)
+        ? [{ value: match.date, rank: 0 }]
+        : [];
+    }),
+  );
+  return chooseValue(candidates);
 }
 
 function readUnlabelledDates(

@@ -163,6 +163,10 @@ test.each([
     "Marca    Série      Valor\nArmsan   64H25317   10,00\n\nICMS     TOTAL\n1,00     8.450,00",
     { serial: "64H25317" },
   ],
+  [
+    "Calibre   Serial No.   Ammunition\n.38 SPL   5815659      200 rounds",
+    { calibre: ".38 SPL", serial: "5815659" },
+  ],
   ["Espécie: Garrucha", { firearmType: null }],
   [
     "Cadastro SINARM nº 2025/915592290-39",

@@ -3,8 +3,8 @@ import { findTableRecords, type TableRecord } from "../pairing/tables";
 import type { Label } from "../text/labels";
 import type { Cell } from "../text/page";
 import { type FirearmValues, readDescription } from "../values/descriptions";
-import { findProducts, isFirearm } from "../values/products";
-import { readFirearmValues } from "../values/readValue";
+import { findProducts, isFirearm, readProduct } from "../values/products";
+import { isValueFor, readFirearmValues } from "../values/readValue";
 import { type FirearmField, isFirearmField } from "../vocabulary/labels";
 
 import { selectFirearmPairs } from "./firearmPairs";
@@ -21,6 +21,8 @@ export interface Mention {
 /** A form's field outranks a sentence, which may be a note or the name of a club. */
 const PROSE_PENALTY = 2;
 const UNLABELLED_RANK = 4;
+/** A row names its product first, or after an item number. */
+const LEADING_CELL_COUNT = 2;
 const MAX_DESCRIPTION_LENGTH = 160;
 
 const CHECKBOX_START = /[([☐]/;
@@ -55,7 +57,23 @@ export function findFirearmMentions({
 
 /** False for a row of ammunition, of an accessory, or of a supplier with its SIGMA number. */
 function isFirearmRecord({ cells, texts }: TableRecord): boolean {
-  const [product] = cells.flatMap(({ words }) => findProducts(words));
+  const entries = [...texts];
+  // Another column can name ammunition that goes with the firearm.
+  const [listedProduct] = entries.flatMap(([{ field }, text]) =>
+    field === "firearmType" || field === "description"
+      ? (readProduct(text) ?? [])
+      : [],
+  );
+  if (listedProduct) return isFirearm(listedProduct);
+  if (
+    entries.some(
+      ([label, text]) => label.field === "serial" && isValueFor(label, text),
+    )
+  )
+    return true;
+  const [product] = cells
+    .slice(0, LEADING_CELL_COUNT)
+    .flatMap(({ words }) => findProducts(words));
   if (product) return isFirearm(product.meaning);
   const section = cells[0]?.section;
   return (

@@ -42,6 +42,7 @@ test.each([
     "# Firearm Registration Certificate\nCertificate number NF/23828/T",
     "NF/23828/T",
   ],
+  ["# CERTIFICADO DE REGISTRO\n742 E 969.501-63\nNº CR: 123456", "123456"],
   ["# Firearms Licence\nLicence number      FL-20931", "FL-20931"],
 ])("reads the number of %j", (layout, expected) => {
   expect(extractFromLayout(layout)?.number).toBe(expected);

@@ -18,6 +18,7 @@ const BARE_NUMBER_RANK = 10;
 const SIGMA_RANK = 40;
 /** A number quoted in a sentence may be that of an earlier document of the same kind. */
 const IN_SENTENCE_PENALTY = 20;
+const BARE_NOUN_PENALTY = 0.25;
 /** An empty label outranks the next source, but not a number of its own rank. */
 const EMPTY_LABEL_PENALTY = 0.5;
 
@@ -31,7 +32,12 @@ export function extractNumber(
 ): string | null {
   const candidates = document.pages.flatMap(({ page, pairs }) =>
     pairs.flatMap(
-      (pair) => toCandidate(pair, getRank(document, page, pair)) ?? [],
+      (pair) =>
+        toCandidate(
+          pair,
+          getRank(document, page, pair),
+          pair.cell === document.title?.cell,
+        ) ?? [],
     ),
   );
   const titleNumber = readTitleNumber(document);
@@ -74,6 +80,7 @@ function readTitleNumber({
 function toCandidate(
   { label, text }: Pair,
   rank: number | undefined,
+  isTitle: boolean,
 ): Candidate | undefined {
   if (rank === undefined) return undefined;
   const { subject, hasNumberWord, hasColon, isStandalone } = label;
@@ -88,7 +95,11 @@ function toCandidate(
   const mayBeCounter = subject ? !hasNumberWord && !hasColon : isStandalone;
   if (SINARM_NUMBER.test(value) || (mayBeCounter && !hasThreeDigits(value)))
     return undefined;
-  return { value, rank };
+  if (!subject || hasNumberWord || hasColon) return { value, rank };
+  // Anything can stand under a title.
+  return isTitle && isStandalone && value !== text
+    ? undefined
+    : { value, rank: rank + BARE_NOUN_PENALTY };
 }
 
 /** Undefined unless the label can introduce the document's own number. */

@@ -68,6 +68,8 @@ function matchTitle(
   if (!first || isFormField(cell, first)) return undefined;
   if (prominence !== "largeType" && !isWordedAsTitle(cell, first))
     return undefined;
+  if (prominence !== "largeType" && isIssuerLicence(cell, first))
+    return undefined;
   if (prominence === "upperCase" && first.wordCount === 1) return undefined;
 
   // "Atestado de Capacidade Técnica" is named by its second phrase.
@@ -84,6 +86,20 @@ function isFormField({ labels }: Cell, phrase: PhraseMatch<Title>): boolean {
   return labels.some(
     ({ hasColon, hasNumberWord, end }) =>
       hasColon && !(hasNumberWord && end > phrase.end),
+  );
+}
+
+/** Clubs and shops print their own CR in their letterhead. */
+function isIssuerLicence(
+  { labels, text }: Cell,
+  { meaning, start, end }: PhraseMatch<Title>,
+): boolean {
+  if (meaning.type !== "cr") return false;
+  const isAbbreviation = end - start <= MAX_ABBREVIATION_LENGTH;
+  return (
+    isAbbreviation ||
+    text.slice(0, start).includes(",") ||
+    labels.some(({ subject }) => subject === "thirdParty")
   );
 }
 

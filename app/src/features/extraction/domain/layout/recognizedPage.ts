@@ -20,6 +20,7 @@ interface WordBox {
 
 /** Ruled lines and page edges, which OCR reads as characters. */
 const RULING = /^[|_[\]¦\s]*$|^\|[Il1]$|^[Il]\|$/;
+const MIN_SIZE_RATIO = 0.38;
 const FONT_SIZE_PER_INK_HEIGHT = 1.3;
 const MAX_FONT_SIZE_PER_CHARACTER_WIDTH = 2.2;
 
@@ -33,10 +34,18 @@ export function toRecognizedPage({ blocks }: RecognizedText): TextPage {
     lines.map((boxes) => boxes.map((box) => box.center)),
     Math.max(typicalSize, 1),
   );
-  const fragments = lines.flatMap((boxes) =>
-    toFragments(boxes.map((box) => unrotateBox(box, angle))),
-  );
-  return { fragments, isRecognized: true };
+  const fragments = lines
+    .filter((boxes) => boxes.some(({ text }) => /[A-Za-z\d()]/.test(text)))
+    .flatMap((boxes) =>
+      toFragments(boxes.map((box) => unrotateBox(box, angle))),
+    );
+  // Leader dots and specks are read as tiny words.
+  const minSize =
+    MIN_SIZE_RATIO * getMedian(fragments.map(({ fontSize }) => fontSize));
+  return {
+    fragments: fragments.filter(({ fontSize }) => fontSize >= minSize),
+    isRecognized: true,
+  };
 }
 
 function getWordBoxes(line: RecognizedLine): WordBox[] {

@@ -4,7 +4,7 @@ const DEGREE = Math.PI / 180;
 const SEARCH_STEP = 0.1 * DEGREE;
 const SEARCH_STEP_COUNT = 15;
 /** With less text than this in multi-word lines, their direction is too imprecise to search near. */
-const MIN_TOTAL_LENGTH_IN_FONT_SIZES = 60;
+const MIN_TOTAL_LENGTH_IN_FONT_SIZES = 12;
 const WIDE_SEARCH_STEP_COUNT = 60;
 
 interface Direction {

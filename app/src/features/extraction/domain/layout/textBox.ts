@@ -117,8 +117,7 @@ function joinAdjacentBoxes(row: TextBox[], isRecognized: boolean): TextBox[] {
     const gap = box
       ? (next.left - box.right) / Math.max(box.fontSize, next.fontSize)
       : Infinity;
-    const isSpacedOut =
-      box && SPACED_LETTERS.test(box.text) && SPACED_LETTERS.test(next.text);
+    const isSpacedOut = box && areSpacedOut(box.text, next.text);
     if (box && gap < (isSpacedOut ? 2 * columnGap : columnGap)) {
       appendBox(box, next, isRecognized || Math.abs(gap) > WORD_GAP ? " " : "");
     } else {
@@ -126,6 +125,16 @@ function joinAdjacentBoxes(row: TextBox[], isRecognized: boolean): TextBox[] {
     }
   }
   return joined;
+}
+
+/** Letter-spaced and justified type have gaps between words as wide as those between columns. */
+function areSpacedOut(leftText: string, rightText: string): boolean {
+  const isJustified =
+    /[a-z,]$/.test(leftText) && /^[a-zà-ú]{2}/.test(rightText);
+  return (
+    isJustified ||
+    (SPACED_LETTERS.test(leftText) && SPACED_LETTERS.test(rightText))
+  );
 }
 
 function removeLetterSpacing(box: TextBox): TextBox {

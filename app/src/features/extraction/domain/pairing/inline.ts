@@ -1,9 +1,11 @@
 import type { Label } from "../text/labels";
 import type { Cell } from "../text/page";
+import { foldText } from "../text/words";
+import { ABBREVIATIONS } from "../vocabulary/grammar";
 import { isDateField, isFirearmField } from "../vocabulary/labels";
 
 const MAX_VALUE_LENGTH = 240;
-const SENTENCE_END = /(?:[a-zà-ú]{5}|\d|\))\.\s+(?=[A-ZÀ-Ú])/;
+const POSSIBLE_SENTENCE_END = /([A-Za-zÀ-ú]{3,}|\d|\))\.\s+(?=[A-ZÀ-Ú])/g;
 
 /** The text from a label to the next label or the end of the sentence. */
 export function getInlineText(cell: Cell, label: Label): string {
@@ -18,10 +20,13 @@ export function getInlineText(cell: Cell, label: Label): string {
 }
 
 export function cutAtSentenceEnd(text: string): string {
-  const match = SENTENCE_END.exec(text);
-  return match
-    ? text.slice(0, match.index + match[0].trimEnd().length - 1)
-    : text;
+  for (const { index, 1: lastWord = "" } of text.matchAll(
+    POSSIBLE_SENTENCE_END,
+  )) {
+    if (!ABBREVIATIONS.has(foldText(lastWord)))
+      return text.slice(0, index + lastWord.length);
+  }
+  return text;
 }
 
 function endsValue(cell: Cell, next: Label, label: Label): boolean {

@@ -16,7 +16,7 @@ const MAX_TAIL_LENGTH = 80;
 const TAIL = /^[.)?*"”'’º]*(?: ?\([a-z /.-]+\))?([ ._]*(?::|;(?= |$)))?/;
 const MAX_LIST_MARKER_LENGTH = 9;
 const LIST_MARKER =
-  /^\W*(?:(?:\d{1,2}(?:\.\d{1,2})*|[ivx]{1,4}|[a-z])(?: ?[.)-]+ ?| ))?$/;
+  /^\W*(?:(?:\d{1,2}(?:\.\d{1,2})*[a-z]?|[ivx]{1,4}|[a-z])(?: ?[.)-]+ ?| ))?$/;
 /** What is left of "Data de" when OCR loses or misreads a letter. */
 const MISREAD_PREFIX = /^[a-z]{1,2}ta d[eao] $/;
 const ENDS_WITH_PREPOSITION = /(?:^| )(?:d[eoa]s?|of) $/;

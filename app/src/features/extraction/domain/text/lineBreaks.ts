@@ -12,7 +12,7 @@ import { foldText } from "./words";
 
 const STARTS_WITH_LABEL = /^[^:,;]{1,40}:(?!\d\d)/;
 const STARTS_WITH_LIST_MARKER =
-  /^(?:\d{1,2}(?:\.\d)?\s?[.)–-]\s|[IVX]{1,4}\s?[.)–-]\s|[a-z]\)|[•*–-]\s)/;
+  /^(?:\d{1,2}(?:\.\d|[a-z])?\s?[.)–-]\s|[IVX]{1,4}\s?[.)–-]\s|[a-z]\)|[•*–-]\s)/;
 const ENDS_SENTENCE = /(?:[a-zà-ú]{4}|\d|\))[.!]$/i;
 const NUMBER_WORD = /^(?:n\.?[º°]|numero)$/;
 const PERIOD_BREAK = /\d (?:a|ate) \d{1,2}(?:[/.]\d|º? de )/;
@@ -27,6 +27,9 @@ const RUNS_ON = /,\s[a-zà-ú]|;\s|[,.]\s[^:,]{1,25}:/;
 const TITLE_PHRASES = TITLES.flatMap(({ phrases }) => phrases);
 const TITLE_FIRST_WORDS = new Set(
   TITLE_PHRASES.map((phrase) => phrase.split(" ")[0]),
+);
+const TITLE_OPENINGS = new Set(
+  TITLE_PHRASES.map((phrase) => phrase.split(" ", 2).join(" ")),
 );
 /** Consecutive words of the known titles, labels and makes. */
 const KNOWN_WORD_PAIRS = new Set(
@@ -99,6 +102,11 @@ export function continuesRunningText(
   const hasClauses =
     RUNS_ON.test(paragraph) || (!isField && CLAUSE_SEPARATOR.test(paragraph));
   const endsMidClause = ENDS_MID_CLAUSE.test(paragraph.slice(-20));
+  if (
+    !endsMidClause &&
+    TITLE_OPENINGS.has(foldText(line).split(" ", 2).join(" "))
+  )
+    return false;
   const lineRunsOn = /;|, [a-zà-ú]|\.$/.test(line);
   if (STARTS_WITH_LABEL.test(line))
     return hasClauses && (endsMidClause || lineRunsOn);

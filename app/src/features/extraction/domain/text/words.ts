@@ -16,6 +16,7 @@ const SPECIAL_FOLDS: Record<string, string> = {
   º: "º",
   "°": "º",
   ª: "º",
+  "®": "º",
   "˚": "º",
   "–": "-",
   "—": "-",

@@ -36,7 +36,7 @@ const DATE = new RegExp(
 /** A cheap test that spares most text the full expression. */
 const MAY_HOLD_DATE = /\d[\do]|dois mil/;
 const MISREAD_DATE =
-  /\b(?:[\doli] ?[\doli][/.]){2}[\doli](?: ?[\doli]){3}\b|\b[0-3] \d(?= de [a-z])|\b2 ?0 ?\d ?\d\b/g;
+  /\b(?:[\doli] ?[\doli] ?[/.] ?){2}[\doli](?: ?[\doli]){3}\b|\b[0-3] \d(?= de [a-z])|\b2 ?0 ?\d ?\d\b/g;
 const INSIDE_NUMBER = /\d[/.]$/;
 
 /** The dates in folded text, from left to right. */

@@ -235,7 +235,8 @@ export const TITLES: Title[] = [
     type: "declaration",
     isGeneric: true,
     phrases: parseList(`
-      declaracao, declaration, habitualidade, filiacao, atestado de habitualidade, atestado de filiacao,
+      declaracao, declaration, habitualidade, declaracao de habitualidade, comprovante de habitualidade,
+      filiacao, atestado de habitualidade, atestado de filiacao,
       relatorio de habitualidade, carteira de socio, carteira de associado, carteirinha, recibo, membership`),
   },
   {

@@ -34,3 +34,11 @@ export const LOOKALIKE_WORDS = parseList(`
   modulo, marco, marcas, marcar, seria, serio, series, sigla, ponte, parte, forte, corte, norte,
   sorte, porto, lauro, certifico, certificada, registrado, licenciado, exames, issuer, declarado,
   autorizado, avaliada, calibres, modelos, especial, produtor, tiro, cacador`);
+
+/** A full stop after one of these does not end a sentence. */
+export const ABBREVIATIONS = new Set(
+  parseList(`
+    art, arts, cad, cal, cap, cel, cia, com, comp, corp, del, doc, dra, fab, gen, inc, ind, ltd, ltda, maj, mat,
+    mod, num, nro, prof, reg, sgt, sra, ten, jan, fev, feb, mar, abr, apr, jun, jul, ago, aug, set, sep, sept,
+    out, oct, nov, dez, dec`),
+);
