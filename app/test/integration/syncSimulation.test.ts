@@ -14,34 +14,33 @@ import {
 } from "../support/server/TestPhone";
 
 const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 3);
-const STEP_COUNT = 80;
+const STEP_COUNT = 100;
 const DAY_MS = 86_400_000;
 const CLOCK_SKEWS_MS = [0, 0, -365 * DAY_MS, -DAY_MS, 60_000, 365 * DAY_MS];
 
-/** A repeated action is drawn more often. */
-const ACTIONS = [
-  "add",
-  "add",
-  "edit",
-  "edit",
-  "edit",
-  "edit",
-  "delete",
-  "export",
-  "restore",
-  "sync",
-  "sync",
-  "sync",
-  "loseResponse",
-  "editInFlight",
-  "restoreInFlight",
-  "toggleNetwork",
-  "skewClock",
-  "restart",
-] as const;
+const ACTION_WEIGHTS = {
+  add: 3,
+  edit: 4,
+  delete: 2,
+  export: 2,
+  restore: 1,
+  sync: 5,
+  loseResponse: 2,
+  editInFlight: 2,
+  restoreInFlight: 1,
+  disconnect: 1,
+  reconnect: 3,
+  skewClock: 2,
+  restart: 1,
+};
+type Action = keyof typeof ACTION_WEIGHTS;
+
+const WEIGHTED_ACTIONS = Object.entries(ACTION_WEIGHTS).flatMap(
+  ([action, weight]) => Array<Action>(weight).fill(action as Action),
+);
 
 interface Step {
-  action: (typeof ACTIONS)[number];
+  action: Action;
   phoneIndex: number;
   /** Selects the record, the backup or the skew. */
   choice: number;
@@ -51,7 +50,7 @@ function createSteps(seed: number): Step[] {
   return Array.from({ length: STEP_COUNT }, (_, index) => {
     const digest = createHash("sha256").update(`${seed}/${index}`).digest();
     return {
-      action: selectItem([...ACTIONS], digest.readUInt16BE(0)) ?? "sync",
+      action: selectItem(WEIGHTED_ACTIONS, digest.readUInt16BE(0)) ?? "sync",
       phoneIndex: digest.readUInt16BE(2) % 3,
       choice: digest.readUInt16BE(4),
     };
@@ -70,7 +69,6 @@ function listRecords({ services }: TestPhone): SyncedRecord[] {
 class Simulation {
   readonly model = new SyncModel();
   private readonly backups: Uint8Array[] = [];
-  private readonly offlinePhones = new Set<TestPhone>();
   /** Runs once, after the server has answered; resolves to whether the response is delivered. */
   private fault?: () => Promise<boolean>;
   private writeCount = 0;
@@ -106,6 +104,8 @@ class Simulation {
       case "loseResponse":
         return this.sync(phone, async () => false);
       case "editInFlight":
+        // The request carries one version of the record while the next is written.
+        await this.write(phone, "edit", choice);
         return this.sync(phone, () =>
           this.write(phone, "edit", choice).then(() => true),
         );
@@ -113,9 +113,9 @@ class Simulation {
         return this.sync(phone, () =>
           this.restore(phone, choice).then(() => true),
         );
-      case "toggleNetwork":
-        if (!this.offlinePhones.delete(phone)) this.offlinePhones.add(phone);
-        return phone.network.setOnline(!this.offlinePhones.has(phone));
+      case "disconnect":
+      case "reconnect":
+        return phone.network.setOnline(action === "reconnect");
       case "skewClock":
         return phone.platform.clock.setTime(
           Date.now() + (selectItem(CLOCK_SKEWS_MS, choice) ?? 0),
@@ -194,6 +194,10 @@ it.each(Array.from({ length: SEED_COUNT }, (_, index) => index + 1))(
     const [first, second] = await createPhonePair();
     const phones = [first, second, await first.createPeer()];
     const simulation = new Simulation(phones);
+    // Shared records make conflicts likely from the first step.
+    for (const choice of [0, 0, 1, 2])
+      await simulation.runStep(first, { action: "add", phoneIndex: 0, choice });
+    await syncInOrder(...phones);
 
     for (const step of createSteps(seed)) {
       await simulation.runStep(phones[step.phoneIndex] ?? first, step);
