@@ -14,9 +14,5 @@ export function launchBrowser(): Promise<Browser> {
   if (!executablePath) {
     throw new Error("Cannot find Chromium. Install it, or set CHROMIUM_PATH.");
   }
-  // Phones do not hint glyphs, and hinting shifts baselines.
-  return chromium.launch({
-    executablePath,
-    args: ["--font-render-hinting=none"],
-  });
+  return chromium.launch({ executablePath });
 }

@@ -74,7 +74,8 @@ async function runAll(): Promise<void> {
   API            http://localhost:${DEV_API_PORT}
   Club console   http://localhost:${DEV_API_PORT}/console
 
-  Sign-in codes appear below. Ctrl-C stops everything.
+  Sign in as member@example.com in the app and staff@example.com in the console.
+  The codes appear below. Ctrl-C stops everything.
 `);
   await Promise.race(servers.map(({ exited }) => exited));
   throw new Error("A server exited, so the others were stopped.");
