@@ -13,9 +13,8 @@ import {
   createFakePlatform,
   type FakePlatform,
 } from "../fakes/createFakePlatform";
-import { PIN } from "../support/phone";
-
-import { createDocument, createFirearm, SAMPLE_INSTANT } from "./sampleRecords";
+import { listFiles, PIN } from "../support/phone";
+import { buildDocument, buildFirearm } from "../support/records";
 
 export const PASSWORD = "secret123";
 export const PICKED_URI = "file:///picked/backup.coldre";
@@ -59,7 +58,7 @@ export async function createAttachment(
     name: "craf.pdf",
     mime: "pdf",
     remoteKey: null,
-    updatedAt: SAMPLE_INSTANT,
+    updatedAt: "2026-11-02T14:30:00.000Z",
     deleted: false,
     ...values,
   };
@@ -76,8 +75,21 @@ export function saveRecords(
 
 /** Saves a firearm and its CRAF, with a PDF and a photo whose contents name the serial. */
 export async function saveCollection(phone: Services, serial: string) {
-  const firearm = createFirearm({ serial });
-  const document = createDocument({ kind: "craf", firearmId: firearm.id });
+  const firearm = buildFirearm({
+    serial,
+    make: "Taurus",
+    model: "G3",
+    calibre: "9x19mm",
+    registrationNo: "1482076",
+  });
+  const document = buildDocument({
+    kind: "craf",
+    firearmId: firearm.id,
+    number: "0937145",
+    issueDate: "2026-01-15",
+    expiryDate: "2029-01-15",
+    notes: "Segunda via",
+  });
   const documentId = document.id;
   const pdf = await createAttachment(
     phone,
@@ -143,7 +155,7 @@ export async function restoreBytes(
 }
 
 export const listStoredFiles = (phone: Phone): string[] =>
-  phone.platform.fileStore.listTree("file:///documents");
+  listFiles(phone.platform, "documents");
 
 /** The live records, with each attachment's decrypted content in place of its `localPath`. */
 export async function readCollection(phone: Services) {

@@ -14,7 +14,7 @@ import {
 } from "../backup/backupPhone";
 import { decryptBackup } from "../backup/referenceFormat";
 import type { FakePlatform } from "../fakes/createFakePlatform";
-import type { SeedTask } from "../support/phone";
+import { listFiles, type SeedTask } from "../support/phone";
 import { openApp } from "../support/renderApp";
 import { leaveAppFor, press } from "../support/user";
 
@@ -36,9 +36,6 @@ async function openBackup(seed = seedCollection): Promise<FakePlatform> {
   await openBackupScreen();
   return platform;
 }
-
-const listCachedFiles = (platform: FakePlatform) =>
-  platform.fileStore.listTree("file:///cache");
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -104,7 +101,7 @@ describe("a finished export", () => {
     expect(platform.fileExporter.saved).toMatchObject([
       { name: "coldre-2027-01-10.coldre" },
     ]);
-    expect(listCachedFiles(platform)).toEqual([]);
+    expect(listFiles(platform, "cache")).toEqual([]);
   });
 
   it("does not count as a backup just because the share sheet closed", async () => {
@@ -157,7 +154,7 @@ describe("a finished export", () => {
 
       await press(buttonName);
 
-      await waitFor(() => expect(listCachedFiles(platform)).toEqual([]));
+      await waitFor(() => expect(listFiles(platform, "cache")).toEqual([]));
     },
   );
 });
@@ -172,7 +169,7 @@ describe("an attachment that is not on the phone", () => {
       await screen.findByText("Leave out 1 attachment?"),
     ).toBeOnTheScreen();
     expect(screen.getByText("laudo.pdf")).toBeOnTheScreen();
-    expect(listCachedFiles(platform)).toEqual([]);
+    expect(listFiles(platform, "cache")).toEqual([]);
   });
 
   it("is left out when the user agrees", async () => {

@@ -12,13 +12,17 @@ import {
   startPhone,
 } from "../backup/backupPhone";
 import type { FakePlatform } from "../fakes/createFakePlatform";
+import { JPEG_SIGNATURE } from "../fakes/fileSignatures";
 import { createPlatform } from "../support/phone";
 import { openApp, renderApp, unlockApp } from "../support/renderApp";
 import { chooseOption, leaveAppFor, press, typeText } from "../support/user";
 
 // Every attachment of these tests contains the serial, so one search finds records and files alike.
 const SERIAL = "ZK771204";
-const PDF = Buffer.from(`%PDF-1.7 ${SERIAL} %%EOF`);
+const PHOTO_FILE = {
+  name: "guia.jpg",
+  bytes: Buffer.concat([JPEG_SIGNATURE, Buffer.from(SERIAL)]),
+};
 
 /** The names of the files and AsyncStorage keys that reveal the serial. SQLCipher covers the database. */
 function listLeaks({ fileStore, keyValueStore }: FakePlatform): string[] {
@@ -49,12 +53,12 @@ describe("storage holds no serial and no attachment in clear", () => {
   it("after a firearm and a document with a file are saved", async () => {
     const platform = await openApp();
     await press("Add firearm");
-    await chooseOption("Type", "Pistol");
+    await press("Pistol", "radio");
     await typeText("Serial", SERIAL);
     await press("Save");
     await press("Add document");
     await chooseOption("Kind", "Transit permit");
-    platform.filePicker.enqueue({ name: "guia.pdf", bytes: PDF });
+    platform.filePicker.enqueue(PHOTO_FILE);
     await press(/Attach a PDF or photo/);
     await press(/^Files/);
     await screen.findByText("Could not read the document; fill in manually");
@@ -114,7 +118,7 @@ describe("the viewer's decrypted copy is removed", () => {
     const phone = await startPhone(createPlatform());
     const { pdf } = await saveCollection(phone, SERIAL);
     await phone.attachmentStore.openCopy(pdf.localPath, pdf.name);
-    phone.platform.filePicker.enqueue({ name: "guia.pdf", bytes: PDF });
+    phone.platform.filePicker.enqueue(PHOTO_FILE);
     await phone.platform.filePicker.pickDocument();
     expect(listLeaks(phone.platform)).toHaveLength(2);
 

@@ -37,6 +37,7 @@ const addFailingMigration: Fault = () => {
   const { journal } = migrations;
   const index = journal.entries.length;
   const entry = {
+    version: "6",
     tag: "failing",
     breakpoints: true,
     idx: index,
@@ -91,7 +92,7 @@ describe.each([
     await renderApp(platform);
 
     repair();
-    await press("Try again");
+    await renderApp(platform);
     await unlockApp();
 
     expect(
@@ -99,6 +100,17 @@ describe.each([
     ).toBeOnTheScreen();
     expect(platform.fileStore.listTree()).toEqual(files);
   });
+});
+
+it("Try again opens the data once the fault is gone", async () => {
+  const platform = await createUsedPhone();
+  const repair = addFailingMigration(platform);
+  await renderApp(platform);
+
+  repair();
+  await press("Try again");
+
+  expect(await screen.findByText("Enter your PIN")).toBeOnTheScreen();
 });
 
 it("an unreadable secure store is read again when the app becomes active", async () => {

@@ -1,6 +1,6 @@
 import { createRecordSet } from "@/database/records";
 
-import { createFirearm } from "../../../../test/backup/sampleRecords";
+import { buildFirearm } from "../../../../test/support/records";
 
 import { shouldSuggestBackup } from "./backupSuggestion";
 
@@ -14,7 +14,7 @@ function isSuggested({ ageDays = 40, firearm = {}, history = {}, sync = {} }) {
   return shouldSuggestBackup({
     records: createRecordSet({
       firearms: [
-        createFirearm({
+        buildFirearm({
           createdAt: changedAt,
           updatedAt: changedAt,
           ...firearm,

@@ -15,7 +15,7 @@ import {
   startPhone,
 } from "../../../../test/backup/backupPhone";
 import { decryptBackup } from "../../../../test/backup/referenceFormat";
-import { createFirearm } from "../../../../test/backup/sampleRecords";
+import { buildFirearm } from "../../../../test/support/records";
 
 import { CancelledError } from "./progress";
 
@@ -85,7 +85,7 @@ describe("the file", () => {
 
   it("holds no tombstone", async () => {
     await saveRecords(phone, {
-      firearms: [createFirearmTombstone(createFirearm())],
+      firearms: [createFirearmTombstone(buildFirearm())],
     });
 
     expect((await exportManifest()).firearms).toEqual([]);

@@ -38,7 +38,7 @@ export interface ExportedBackup {
   dispose(): void;
 }
 
-export type ExportResult =
+type ExportResult =
   | { status: "exported"; backup: ExportedBackup }
   | { status: "incomplete"; omissions: Omission[] };
 

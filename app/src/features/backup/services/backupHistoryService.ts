@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { logFailure } from "@/common/logging";
+import { runBestEffort } from "@/common/logging";
 import { createPrivateValue } from "@/database/privateValue";
 import type { Database } from "@/platform/databaseDriver";
 
@@ -33,12 +33,8 @@ export function createBackupHistoryService(
     store,
     update(changes) {
       store.setState(changes);
-      try {
-        stored.set(store.getState());
-      } catch (error) {
-        // The export or restore itself succeeded; at worst Home suggests another backup.
-        logFailure("saveBackupHistory", error);
-      }
+      // The export or restore itself succeeded; at worst Home suggests another backup.
+      runBestEffort("saveBackupHistory", () => stored.set(store.getState()));
     },
   };
 }

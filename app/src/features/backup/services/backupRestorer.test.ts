@@ -20,10 +20,7 @@ import {
   stageBytes,
   startPhone,
 } from "../../../../test/backup/backupPhone";
-import {
-  createDocument,
-  createFirearm,
-} from "../../../../test/backup/sampleRecords";
+import { buildDocument, buildFirearm } from "../../../../test/support/records";
 
 import { CancelledError } from "./progress";
 
@@ -50,7 +47,7 @@ async function exportLargeBackup(): Promise<Uint8Array> {
 describe("a round trip", () => {
   it("returns each of 512 documents and its attachment", async () => {
     const documents = Array.from({ length: 512 }, (_, index) =>
-      createDocument({ number: String(index) }),
+      buildDocument({ number: String(index) }),
     );
     const attachments = await Promise.all(
       documents.map(({ id }, index) =>
@@ -69,10 +66,10 @@ describe("a round trip", () => {
   it("keeps club origins, archived documents and children that synced before their parent", async () => {
     const origin = { source: "club" as const, entityId: randomUUID() };
     await saveRecords(oldPhone, {
-      firearms: [createFirearm(origin)],
+      firearms: [buildFirearm(origin)],
       documents: [
-        createDocument({ ...origin, archived: true }),
-        createDocument({ firearmId: randomUUID() }),
+        buildDocument({ ...origin, archived: true }),
+        buildDocument({ firearmId: randomUUID() }),
       ],
       attachments: [await createAttachment(oldPhone, Buffer.from("orphan"))],
     });
@@ -87,19 +84,19 @@ describe("a round trip", () => {
   it("keeps unusual text and dates unchanged", async () => {
     await saveRecords(oldPhone, {
       firearms: [
-        createFirearm({
+        buildFirearm({
           make: "",
           model: "🎯".repeat(80),
           serial: ' "c\u0327\\ ',
         }),
       ],
       documents: [
-        createDocument({
+        buildDocument({
           notes: "line\r\n\t\u2028".repeat(250),
           issueDate: "0202-01-01",
           expiryDate: "9999-12-31",
         }),
-        createDocument({ number: "", issueDate: null, expiryDate: null }),
+        buildDocument({ number: "", issueDate: null, expiryDate: null }),
       ],
     });
 
@@ -265,7 +262,7 @@ describe("the commit", () => {
   it("removes the previous records, tombstones and files", async () => {
     await saveCollection(newPhone, "OLD1");
     await saveRecords(newPhone, {
-      firearms: [createFirearmTombstone(createFirearm())],
+      firearms: [createFirearmTombstone(buildFirearm())],
     });
 
     await restoreBytes(newPhone, await createBackupOf("NEW1"));

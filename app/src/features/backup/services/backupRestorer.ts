@@ -1,7 +1,7 @@
 import type { ByteProducer } from "@/common/crypto/byteStream";
 import { type ContentDigest, digestStream } from "@/common/crypto/digestStream";
 import { readFile } from "@/common/crypto/fileStreams";
-import { logFailure } from "@/common/logging";
+import { runBestEffort } from "@/common/logging";
 import type { RecordRepository } from "@/database/recordRepository";
 import type { RecordSet } from "@/database/records";
 import type { RecordWriter } from "@/database/recordWriter";
@@ -75,15 +75,13 @@ export function createBackupRestorer(
   }
 
   function removeUncommittedFiles(stagedPaths: LocalPathsBySha256): void {
-    try {
+    // The next start-up removes what this fails to.
+    runBestEffort("removeUncommittedFiles", () => {
       const committedPaths = repository.listLocalPaths();
       for (const localPath of stagedPaths.values()) {
         if (!committedPaths.has(localPath)) attachmentStore.remove(localPath);
       }
-    } catch (error) {
-      // The next start-up removes them.
-      logFailure("removeUncommittedFiles", error);
-    }
+    });
   }
 
   async function stageRecords(
