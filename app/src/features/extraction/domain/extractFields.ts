@@ -25,7 +25,10 @@ export function extractFields(textPages: TextPage[]): ExtractedFields | null {
   );
   const profile = type ? DOCUMENT_PROFILES[type] : inferUntitledProfile(pages);
   const fields = readFields({ ...profile, title, pages });
-  if (fields.serial) return fields;
+  const hasSerialLabel = pages.some(({ pairs }) =>
+    pairs.some(({ label }) => label.field === "serial"),
+  );
+  if (fields.serial && hasSerialLabel) return fields;
   // Without a kind or a serial, the page only talks about firearms.
   if (!fields.kind) return extractUnlabelledCraf(allPages);
   const mayLackLabels = fields.kind === "craf" && !fields.expiryDate;

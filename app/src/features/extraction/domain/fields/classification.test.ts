@@ -18,6 +18,8 @@ test.each([
     "Associação Miragem, CR 461824, CNPJ 29.722.433/0001-92\nComprovante de Habitualidade",
     "other",
   ],
+  ["Tipo de documento: Guia de Tráfego", "transit"],
+  ["# PORTE DE ARMA: A07988595", "carry"],
   ["Certificado de Registro - CR", "cr"],
   ["# Firearms Licence", "cr"],
   ["# AUTORIZAÇÃO PARA TRÁFEGO DE PRODUTOS CONTROLADOS", "transit"],

@@ -34,6 +34,9 @@ interface DateCandidate extends Candidate {
 /** No document lasts over ten years, so an earlier date is that of an identity card. */
 const MAX_VALIDITY_DAYS = 11 * 365;
 const DOUBTFUL_PENALTY = 2.5;
+/** "Validade do CRAF" outranks a bare "Validade". */
+const OWN_NOUN_BONUS = 0.5;
+const DATE_AFTER_NUMBER = /^\S*\d,? de (\d.*)/is;
 const UNLABELLED_PERIOD_PENALTY = 2;
 /** A label without a usable date outranks the next source, but not a date of its own rank. */
 const UNUSABLE_VALUE_PENALTY = 0.25;
@@ -85,6 +88,7 @@ function readPair(
   order: DateOrder,
 ): DateCandidate[] {
   const { field, rank, hasColon, isStandalone } = pair.label;
+  if (field === "number") return readDateAfterNumber(document, pair, order);
   if (!isDateField(field) || pair.text === "") return [];
   const isSignature = field === "issueDate" && rank === ISSUE_RANKS.signature;
   const ownership = isSignature
@@ -110,9 +114,29 @@ function readPair(
     (document.expiry === "sometimes" && isWeakEvidence)
   )
     return [];
-  if (period) return toCandidates(period, rank + penalty);
+  if (period)
+    return toCandidates(
+      period,
+      rank + penalty - (pair.label.subject ? OWN_NOUN_BONUS : 0),
+    );
   return hasColon || isStandalone
     ? [{ field, value: null, rank: rank + penalty + UNUSABLE_VALUE_PENALTY }]
+    : [];
+}
+
+/** "Autorização nº 12, de 1º de março de 2026". */
+function readDateAfterNumber(
+  { ownSubjects, title }: ParsedDocument,
+  { label, cell, text }: Pair,
+  order: DateOrder,
+): DateCandidate[] {
+  const isOwnNumber = label.subject
+    ? label.subject === ownSubjects[0] && label.start === 0
+    : cell === title?.cell;
+  const dateText = isOwnNumber ? DATE_AFTER_NUMBER.exec(text)?.[1] : undefined;
+  const event = dateText && readEventDate(dateText, order);
+  return event
+    ? [{ field: "issueDate", value: event.date, rank: ISSUE_RANKS.bareDate }]
     : [];
 }
 

@@ -254,3 +254,11 @@ test("tells an all-digit serial from the SIGMA number by their order on an unlab
     registrationNo: "2701408",
   });
 });
+
+test("leaves the firearm empty when its table continues on a page without a header", () => {
+  const fields = extractFromLayout(
+    `${TITLE}\nEspécie   Série\nPistola   ABC12345`,
+    "Pistola   ABC12346",
+  );
+  expect(fields).toMatchObject(EMPTY_FIREARM);
+});

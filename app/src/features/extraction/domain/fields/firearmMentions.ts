@@ -1,7 +1,8 @@
+import { getRow } from "../layout/neighbors";
 import { cutAtSentenceEnd, getInlineText } from "../pairing/inline";
 import { findTableRecords, type TableRecord } from "../pairing/tables";
 import type { Label } from "../text/labels";
-import type { Cell } from "../text/page";
+import type { Cell, Page } from "../text/page";
 import { type FirearmValues, readDescription } from "../values/descriptions";
 import { findProducts, isFirearm, readProduct } from "../values/products";
 import { isValueFor, readFirearmValues } from "../values/readValue";
@@ -25,6 +26,7 @@ const UNLABELLED_RANK = 4;
 const LEADING_CELL_COUNT = 2;
 const MAX_DESCRIPTION_LENGTH = 160;
 
+const BARE_SERIAL = /^\d?[A-Z]{1,4}[ -]?\d{5,}[A-Z]?$/;
 const CHECKBOX_START = /[([☐]/;
 
 export function findFirearmMentions({
@@ -52,6 +54,9 @@ export function findFirearmMentions({
     ...page
       .filter((cell) => !excludedCells.has(cell))
       .flatMap(readDescriptions),
+    ...(pairs.some(({ label }) => isFirearmField(label.field))
+      ? []
+      : readHeaderlessRows(page)),
   ];
 }
 
@@ -86,6 +91,25 @@ function readRecord({ texts }: TableRecord): Mention[] {
   return [...texts]
     .filter(([label]) => !label.subject)
     .map(([label, text]) => toMention(label, text, false));
+}
+
+/** The serials of a table that continues on a page without repeating its header. */
+function readHeaderlessRows(page: Page): Mention[] {
+  return page
+    .filter(
+      ({ words }) =>
+        words.length <= 2 &&
+        findProducts(words).some(({ meaning }) => isFirearm(meaning)),
+    )
+    .flatMap(
+      (cell) =>
+        getRow(page, cell).find(({ text }) => BARE_SERIAL.test(text)) ?? [],
+    )
+    .map(({ text }) => ({
+      values: { serial: text },
+      rank: UNLABELLED_RANK,
+      isSpecific: true,
+    }));
 }
 
 function toMention(label: Label, text: string, isProse: boolean): Mention {

@@ -51,6 +51,7 @@ test.each([
 test.each([
   `${TRANSIT}\nSEI nº 12345678\nProcesso: 08200.123456/2026-11`,
   `${TRANSIT}\nNº do protocolo: 12345678`,
+  `${TRANSIT}\nGuia nº anexa 12345678`,
   `${CRAF}\nLotação        12345678        Ano        2021`,
   `${TRANSIT}\nNº do Registro: 900123456\nCR: 123456`,
   `${TRANSIT}\nEndereço: Rua das Flores, nº 1200`,

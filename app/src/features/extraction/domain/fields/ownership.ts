@@ -2,7 +2,7 @@ import { getBoxesInRange, getOverlap, getRow } from "../layout/neighbors";
 import type { Pair } from "../pairing/pair";
 import type { Label } from "../text/labels";
 import type { Cell, Page } from "../text/page";
-import type { Subject } from "../vocabulary/documents";
+import { EARLIER_ISSUE_WORDS, type Subject } from "../vocabulary/documents";
 
 import type { ParsedDocument } from "./parsedDocument";
 
@@ -11,6 +11,7 @@ type Ownership = "own" | "foreign" | "doubtful";
 
 /** How many characters may separate a noun from a label that refers to it. */
 const MAX_REFERENCE_DISTANCE = 48;
+const EARLIER_ISSUE_WORD_COUNT = 5;
 const MAX_LINE_PITCH = 2.2;
 const ENDS_CLAUSE = /[a-z\d)]\. |;| (?:que|a|para|to) [a-z]+r /;
 
@@ -21,6 +22,7 @@ export function getDateOwnership(
 ): Ownership {
   const isOwn = (subject: Subject): boolean =>
     document.ownSubjects.includes(subject);
+  if (isAboutEarlierIssue(cell, label)) return "foreign";
   if (label.subject) return isOwn(label.subject) ? "own" : "foreign";
 
   const antecedent = findAntecedent(cell, label);
@@ -67,6 +69,20 @@ export function findAntecedent(cell: Cell, label: Label): Subject | undefined {
 export function findSubjectToLeft(page: Page, cell: Cell): Subject | undefined {
   const neighbors = getRow(page, cell).filter(({ left }) => left < cell.left);
   return neighbors.flatMap(({ labels }) => labels[0]?.subject ?? []).at(-1);
+}
+
+/** "Revalidação do registro concedido em ...", "Primeira emissão: ...". */
+function isAboutEarlierIssue(
+  { words, folded }: Cell,
+  { start, hasColon }: Label,
+): boolean {
+  const preceding = words
+    .filter(({ end }) => end <= start)
+    .slice(hasColon ? -1 : -EARLIER_ISSUE_WORD_COUNT);
+  return preceding.some(
+    ({ key, end }) =>
+      EARLIER_ISSUE_WORDS.has(key) && !/[.;:] /.test(folded.slice(end, start)),
+  );
 }
 
 function canOwnDate(document: ParsedDocument, subject: Subject): boolean {

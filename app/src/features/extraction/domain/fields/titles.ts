@@ -27,6 +27,8 @@ const LARGE_TYPE_RATIO = 1.15;
 const SAME_SIZE_RATIO = 0.82;
 const SENTENCE_PUNCTUATION = /[a-zà-ú]{3}\.$|, [a-zà-ú]/;
 const ENDS_WITH_SEPARATOR = /[–—|\n-] ?$/;
+const TYPE_LABEL =
+  /^(?:(?:tipo d[eo] )?documento|assunto|document type|subject): $/;
 const LOWER_CASE_WORD = /\b[a-zà-ú]{5}/;
 
 /** The first of the page's largest headings that names a type of document. */
@@ -65,20 +67,32 @@ function matchTitle(
   if (!prominence || cell.words.length > MAX_WORD_COUNT) return undefined;
   const phrases = findPhrases(cell.words, TITLE_INDEX);
   const [first] = phrases;
-  if (!first || isFormField(cell, first)) return undefined;
+  if (!first) return undefined;
+  const match = { title: refineTitle(first, phrases), cell, end: first.end };
+  if (TYPE_LABEL.test(cell.folded.slice(0, first.start))) return match;
+  const isLargePhrase =
+    prominence === "largeType" && first.wordIndex === 0 && first.wordCount > 1;
+  if (isFormField(cell, first) && !isLargePhrase) return undefined;
   if (prominence !== "largeType" && !isWordedAsTitle(cell, first))
     return undefined;
   if (prominence !== "largeType" && isIssuerLicence(cell, first))
     return undefined;
   if (prominence === "upperCase" && first.wordCount === 1) return undefined;
 
-  // "Atestado de Capacidade Técnica" is named by its second phrase.
+  return match;
+}
+
+/** "Atestado de Capacidade Técnica" is named by its second phrase. */
+function refineTitle(
+  { meaning }: PhraseMatch<Title>,
+  phrases: PhraseMatch<Title>[],
+): Title {
   const isGeneralNoun =
-    first.meaning.type === "report" || first.meaning.type === "declaration";
-  const assessment = isGeneralNoun
-    ? phrases.find(({ meaning }) => meaning.type === "holderAssessment")
-    : undefined;
-  return { title: (assessment ?? first).meaning, cell, end: first.end };
+    meaning.type === "report" || meaning.type === "declaration";
+  const assessment = phrases.find(
+    (phrase) => phrase.meaning.type === "holderAssessment",
+  );
+  return isGeneralNoun && assessment ? assessment.meaning : meaning;
 }
 
 /** The only colon that a title has is that of its own number. */

@@ -1,5 +1,3 @@
-import type { TextFragment, TextPage } from "./textPage";
-
 interface Span {
   start: number;
   end: number;
@@ -24,22 +22,8 @@ export interface TextBox {
   isNoisy: boolean;
 }
 
-// Distances are in font sizes.
+/** In font sizes. */
 const ROW_TOLERANCE = 0.5;
-const WORD_GAP = 0.12;
-const PDF_COLUMN_GAP = 0.9;
-const RECOGNIZED_COLUMN_GAP = 1.1;
-
-const SPACED_LETTERS = /^(?:[A-ZÀ-Ú] )+[A-ZÀ-Ú]$/;
-const LETTER_SPACED = /^(?:\S ){4,}\S$/;
-
-/** Joins fragments into single-line boxes, grouped by row, in reading order. */
-export function buildRows({ fragments, isRecognized }: TextPage): TextBox[][] {
-  const boxes = fragments.map((fragment) => toBox(fragment, isRecognized));
-  return groupIntoRows(boxes.filter((box) => box.text !== "")).map((row) =>
-    joinAdjacentBoxes(row, isRecognized).map(removeLetterSpacing),
-  );
-}
 
 export function groupIntoRows<Box extends TextBox>(boxes: Box[]): Box[][] {
   const rows: Box[][] = [];
@@ -82,66 +66,4 @@ export function getOffsetX(box: TextBox, offset: number): number {
   if (!span) return box.right;
   const fraction = Math.max(offset - span.start, 0) / (span.end - span.start);
   return span.left + fraction * (span.right - span.left);
-}
-
-function toBox(fragment: TextFragment, isNoisy: boolean): TextBox {
-  const { left, right, centerY, fontSize } = fragment;
-  const text = fragment.text.normalize("NFC").replace(/\s+/g, " ").trim();
-  const spans = [{ start: 0, end: text.length, left, right }];
-  return {
-    text,
-    left,
-    right,
-    top: centerY,
-    bottom: centerY,
-    fontSize,
-    spans,
-    isNoisy,
-  };
-}
-
-function joinAdjacentBoxes(row: TextBox[], isRecognized: boolean): TextBox[] {
-  const columnGap = isRecognized ? RECOGNIZED_COLUMN_GAP : PDF_COLUMN_GAP;
-  const joined: TextBox[] = [];
-  let previous: { text: string; left: number } | undefined;
-  for (const next of row) {
-    // Some generators simulate bold type by printing the text twice.
-    if (
-      next.text === previous?.text &&
-      next.left - previous.left < WORD_GAP * next.fontSize
-    )
-      continue;
-    previous = { text: next.text, left: next.left };
-
-    const box = joined.at(-1);
-    const gap = box
-      ? (next.left - box.right) / Math.max(box.fontSize, next.fontSize)
-      : Infinity;
-    const isSpacedOut = box && areSpacedOut(box.text, next.text);
-    if (box && gap < (isSpacedOut ? 2 * columnGap : columnGap)) {
-      appendBox(box, next, isRecognized || Math.abs(gap) > WORD_GAP ? " " : "");
-    } else {
-      joined.push(next);
-    }
-  }
-  return joined;
-}
-
-/** Letter-spaced and justified type have gaps between words as wide as those between columns. */
-function areSpacedOut(leftText: string, rightText: string): boolean {
-  const isJustified =
-    /[a-z,]$/.test(leftText) && /^[a-zà-ú]{2}/.test(rightText);
-  return (
-    isJustified ||
-    (SPACED_LETTERS.test(leftText) && SPACED_LETTERS.test(rightText))
-  );
-}
-
-function removeLetterSpacing(box: TextBox): TextBox {
-  if (!LETTER_SPACED.test(box.text)) return box;
-  const text = box.text.replaceAll(" ", "");
-  const spans = [
-    { start: 0, end: text.length, left: box.left, right: box.right },
-  ];
-  return { ...box, text, spans, isNoisy: true };
 }

@@ -1,5 +1,6 @@
 import { getRow } from "../layout/neighbors";
-import { buildRows, type TextBox } from "../layout/textBox";
+import { buildRows } from "../layout/rows";
+import type { TextBox } from "../layout/textBox";
 import type { TextPage } from "../layout/textPage";
 import { joinWrappedLines } from "../layout/wrapping";
 import type { Section } from "../vocabulary/sections";

@@ -93,6 +93,13 @@ function mergeTerms(first: Term, second: Term, gap: string): Term | undefined {
     // A translation or an abbreviation: "Validade / Expiry", "Certificado de Registro (CR)".
     return { ...first, subject: first.subject ?? second.subject };
   }
+  // "Emissão / Validade" heads a period.
+  if (
+    first.field === "issueDate" &&
+    second.field === "expiryDate" &&
+    /^ ?\/ ?$/.test(gap)
+  )
+    return second;
   const parts = isFirearmField(second.field) ? [second.field] : second.parts;
   if (parts && isFirearmField(first.field) && COMPOUND_GAP.test(gap)) {
     return { ...first, field: "description", parts: [first.field, ...parts] };

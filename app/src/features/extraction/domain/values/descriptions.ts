@@ -8,7 +8,7 @@ import { findKnownMake, findProducts, isFirearm } from "./products";
 
 export type FirearmValues = Partial<Record<FirearmField, string>>;
 
-const MODEL_AFTER_MAKE = /^[\s/]+(\w[^]*?)(?: [–—-] |$)/;
+const MODEL_AFTER_MAKE = /^[\s/|·•]+(\w[^]*?)(?: [–—-] |$)/;
 
 /** Reads an unlabelled description, such as "Pistola Taurus G2C 9mm". */
 export function readDescription(fullText: string): FirearmValues {

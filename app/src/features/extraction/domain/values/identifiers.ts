@@ -34,7 +34,11 @@ export function readIdentifier(text: string): string | null {
     .replace(/([./-])\n(?=\d)/g, "$1")
     .replaceAll("\n", " ");
   const [identifier = ""] = IDENTIFIER.exec(rest) ?? [];
-  if (!/\d/.test(identifier) || identifier.length > MAX_LENGTH) return null;
+  if (
+    !/^(?:[A-Z\d]+ )?\S*\d/.test(identifier) ||
+    identifier.length > MAX_LENGTH
+  )
+    return null;
   // A character that no identifier has, in the middle of one, shows that OCR misread it.
   const isComplete = TERMINATOR.test(rest.slice(identifier.length));
   if (

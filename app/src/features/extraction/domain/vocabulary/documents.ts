@@ -256,6 +256,13 @@ export const FIELD_TERMS = parseList(`
   produtos controlados, revolver, espingarda, carabina, fuzil, firearm, firearms, caliber, handgun,
   pistol, shotgun, rifle, shooting, weapon, ammunition, concealed carry`);
 
+/** Before a date's label, these show that it is about a previous issue of the document. */
+export const EARLIER_ISSUE_WORDS = new Set(
+  parseList(`
+    revalidacao, renovacao, revalida, renova, substitui, substituicao, anterior, anteriormente, original,
+    originalmente, inicialmente, primeira, primeiro, previous, previously, originally, first, replaces`),
+);
+
 /** Printed only on a CR, so it identifies one whose title is illegible. */
 export const CR_TERM = "atividades autorizadas";
 

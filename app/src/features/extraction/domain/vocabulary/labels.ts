@@ -115,10 +115,10 @@ export const LABELS: LabelDefinition[] = [
   {
     field: "issueDate",
     phrases: [
-      ...withDateNoun("emissao, expedicao, concessao, issue, issuance"),
+      ...withDateNoun("emissao, expedicao, concessao, issue, issuance, grant"),
       ...parseList(`
         emitido, emitida, expedido, expedida, concedido, concedida, emitido em, emitida em, expedido em,
-        expedida em, concedido em, concedida em, issued, issued on, date issued, local e data de emissao,
+        expedida em, concedido em, concedida em, issued, issued on, granted on, date issued, local e data de emissao,
         local e data de expedicao, data e hora de emissao, data hora de emissao`),
     ],
   },
@@ -176,7 +176,7 @@ export const LABELS: LabelDefinition[] = [
     phrases: [
       ...withFirearmNoun("serie, # de serie, serial, serial #, numeracao"),
       ...parseList(
-        "# da arma, # da arma de fogo, arma #, s #, # s, sn, numeracao de serie",
+        "# da arma, # da arma de fogo, arma #, s #, # s, sn, numeracao de serie, # de fabricacao",
       ),
     ],
   },
