@@ -15,6 +15,7 @@ export const layout = StyleSheet.create({
     gap: spacing.sm,
   },
   column: { gap: spacing.md },
+  gutter: { paddingHorizontal: spacing.lg },
   centered: { alignItems: "center", justifyContent: "center" },
   /** Screens take it through useContentStyle. */
   content: {

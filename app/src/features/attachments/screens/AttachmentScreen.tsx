@@ -1,11 +1,14 @@
-import { useMemo, type ReactNode } from "react";
+import { useCallback, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import type { ScreenProps } from "@/app/routes";
 import { useServices } from "@/app/ServicesContext";
 import { IconButton } from "@/common/components/IconButton";
 import { MissingRecordScreen } from "@/common/components/MissingRecordScreen";
 import { Screen } from "@/common/components/Screen";
+import { useRecordQuery } from "@/common/hooks/useRecordQuery";
+import { layout } from "@/common/theme/layout";
 import { getFileStem } from "@/features/documents/domain/documentText";
 import {
   findDocument,
@@ -13,20 +16,21 @@ import {
 } from "@/features/firearms/domain/collection";
 import { useCollection } from "@/features/firearms/hooks/useCollection";
 import { useIsUnlocked } from "@/features/lock/hooks/useIsUnlocked";
+import { TransferStatus } from "@/features/sync/components/TransferStatus";
 
 import { AttachmentView } from "../components/AttachmentView";
 import { FILE_FORMATS, type Attachment } from "../domain/attachment";
-import { useRepositorySnapshot } from "../hooks/useAttachments";
 import { useDecryptedCopy } from "../hooks/useDecryptedCopy";
 
 export function AttachmentScreen({
   route,
 }: ScreenProps<"Attachment">): ReactNode {
   const { attachmentId } = route.params;
-  const snapshot = useRepositorySnapshot();
-  const attachment = useMemo(
-    () => snapshot.repository.attachments.find(attachmentId),
-    [snapshot, attachmentId],
+  const attachment = useRecordQuery(
+    useCallback(
+      (repository) => repository.attachments.find(attachmentId),
+      [attachmentId],
+    ),
   );
   const entry = findDocument(useCollection(), attachment?.documentId);
   const isUnlocked = useIsUnlocked();
@@ -67,6 +71,11 @@ function OpenAttachment({
       title={t(`documents.kinds.${entry.document.kind}`)}
       actions={shareButton}
     >
+      {!attachment.localPath && (
+        <View style={layout.gutter}>
+          <TransferStatus attachment={attachment} />
+        </View>
+      )}
       <AttachmentView mime={attachment.mime} copy={copy} />
     </Screen>
   );

@@ -1,9 +1,8 @@
-import { useMemo } from "react";
+import { useCallback } from "react";
 
+import { useRecordQuery } from "@/common/hooks/useRecordQuery";
 import type { RecordSet } from "@/database/records";
-import { useRepositorySnapshot } from "@/features/attachments/hooks/useAttachments";
 
 export function useLiveRecords(): RecordSet {
-  const snapshot = useRepositorySnapshot();
-  return useMemo(() => snapshot.repository.listLive(), [snapshot]);
+  return useRecordQuery(useCallback((repository) => repository.listLive(), []));
 }

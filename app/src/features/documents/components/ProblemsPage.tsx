@@ -6,6 +6,8 @@ import { Banner } from "@/common/components/Banner";
 import { Button } from "@/common/components/Button";
 import { EmptyState } from "@/common/components/EmptyState";
 import { ScrollContent } from "@/common/components/ScrollContent";
+import { Text } from "@/common/components/Text";
+import { useTheme } from "@/common/theme/ThemeContext";
 
 import type { PresentationProblem } from "../domain/presentation";
 import { useDocumentStyles } from "../styles/useDocumentStyles";
@@ -20,19 +22,26 @@ interface Props {
 export function ProblemsPage({ problems, onContinue }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useDocumentStyles();
+  const { isCompact } = useTheme();
   return (
     <>
       <ScrollContent>
-        <View>
-          <EmptyState
-            tone="expiring"
-            icon="alert-outline"
-            title={t("documents.presentation.problemsTitle")}
-            message={t("documents.presentation.problemsMessage", {
-              count: problems.length,
-            })}
-          />
-        </View>
+        {isCompact ? (
+          <Text variant="heading" role="heading">
+            {t("documents.presentation.problemsTitle")}
+          </Text>
+        ) : (
+          <View>
+            <EmptyState
+              tone="expiring"
+              icon="alert-outline"
+              title={t("documents.presentation.problemsTitle")}
+              message={t("documents.presentation.problemsMessage", {
+                count: problems.length,
+              })}
+            />
+          </View>
+        )}
         {problems.map(({ kind, cause }) => (
           <Banner
             key={kind}

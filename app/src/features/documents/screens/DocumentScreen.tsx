@@ -1,5 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
-import { Fragment, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -18,18 +17,13 @@ import { Section, SectionTitle } from "@/common/components/Section";
 import { Text } from "@/common/components/Text";
 import { showToast } from "@/common/components/Toast";
 import { layout } from "@/common/theme/layout";
-import { AttachmentRow } from "@/features/attachments/components/AttachmentRow";
-import { useAttachments } from "@/features/attachments/hooks/useAttachments";
 import { OriginBadge } from "@/features/firearms/components/OriginBadge";
-import {
-  findDocument,
-  type DocumentEntry,
-} from "@/features/firearms/domain/collection";
+import { findDocument } from "@/features/firearms/domain/collection";
 import { useCollection } from "@/features/firearms/hooks/useCollection";
 import { ReadOnlyBanner } from "@/features/plans/components/ReadOnlyBanner";
 import { ReminderSchedule } from "@/features/reminders/components/ReminderSchedule";
-import { TransferStatus } from "@/features/sync/components/TransferStatus";
 
+import { DocumentAttachments } from "../components/DocumentAttachments";
 import { DocumentHero } from "../components/DocumentHero";
 import { OldCertificateBanner } from "../components/OldCertificateBanner";
 import { StatusBadge } from "../components/StatusBadge";
@@ -110,7 +104,7 @@ export function DocumentScreen({
             />
           </>
         )}
-        <AttachmentList entry={entry} />
+        <DocumentAttachments documentId={documentId} canAttach={isActive} />
         {!!document.notes && (
           <>
             <SectionTitle title={t("documents.fields.notes")} />
@@ -162,41 +156,4 @@ export function DocumentScreen({
       />
     </Screen>
   );
-}
-
-function AttachmentList({
-  entry: { document, isLocked },
-}: {
-  entry: DocumentEntry;
-}): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const attachments = useAttachments(document.id);
-
-  if (attachments.length === 0) {
-    return (
-      !isLocked &&
-      !document.archived && (
-        <Button
-          variant="tonal"
-          icon="paperclip"
-          label={t("attachments.attach")}
-          onPress={() =>
-            navigation.navigate("DocumentForm", { documentId: document.id })
-          }
-        />
-      )
-    );
-  }
-  return attachments.map((attachment) => (
-    <Fragment key={attachment.id}>
-      <AttachmentRow
-        file={attachment}
-        onOpen={() =>
-          navigation.navigate("Attachment", { attachmentId: attachment.id })
-        }
-      />
-      <TransferStatus attachment={attachment} />
-    </Fragment>
-  ));
 }

@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState, type ReactNode } from "react";
+import { useCallback, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, useWindowDimensions, View } from "react-native";
 
@@ -7,7 +7,8 @@ import { IconButton } from "@/common/components/IconButton";
 import { SafeArea } from "@/common/components/Screen";
 import { useBackHandler } from "@/common/hooks/useBackHandler";
 import { useBottomInset } from "@/common/hooks/useContentStyle";
-import { useRepositorySnapshot } from "@/features/attachments/hooks/useAttachments";
+import { useRecordQuery } from "@/common/hooks/useRecordQuery";
+import { layout } from "@/common/theme/layout";
 import { getFirearmName } from "@/features/firearms/domain/firearmText";
 import { useCollection } from "@/features/firearms/hooks/useCollection";
 
@@ -30,19 +31,21 @@ export function PresentationScreen({ firearmId, onClose }: Props): ReactNode {
   const styles = useDocumentStyles();
   const { width } = useWindowDimensions();
   const collection = useCollection();
-  const snapshot = useRepositorySnapshot();
   const entry = collection.firearmsById.get(firearmId);
-  const pages = useMemo(
-    () =>
-      entry
-        ? listPresentationPages(collection, entry, (id) =>
-            snapshot.repository.listAttachmentsOf(id),
-          )
-        : [],
-    [collection, entry, snapshot],
+  const pages = useRecordQuery(
+    useCallback(
+      (repository) =>
+        entry
+          ? listPresentationPages(collection, entry, (id) =>
+              repository.listAttachmentsOf(id),
+            )
+          : [],
+      [collection, entry],
+    ),
   );
   const pager = useRef<FlatList<PresentationPage>>(null);
   const [pageIndex, setPageIndex] = useState(0);
+  const [pageHeight, setPageHeight] = useState<number>();
   const bottomInset = useBottomInset();
   useBackHandler(onClose);
 
@@ -82,7 +85,9 @@ export function PresentationScreen({ firearmId, onClose }: Props): ReactNode {
         pagingEnabled
         showsHorizontalScrollIndicator={false}
         data={pages}
-        extraData={pageIndex}
+        extraData={[pageIndex, pageHeight]}
+        style={layout.fill}
+        onLayout={({ nativeEvent }) => setPageHeight(nativeEvent.layout.height)}
         getItemLayout={(_, index) => ({
           index,
           length: width,
@@ -92,7 +97,10 @@ export function PresentationScreen({ firearmId, onClose }: Props): ReactNode {
           setPageIndex(Math.round(nativeEvent.contentOffset.x / width))
         }
         renderItem={({ item, index }) => (
-          <View aria-hidden={index !== pageIndex} style={{ width }}>
+          <View
+            aria-hidden={index !== pageIndex}
+            style={{ width, height: pageHeight }}
+          >
             {/* Only the neighbours are decrypted ahead. */}
             {Math.abs(index - pageIndex) <= 1 && renderPage(item)}
           </View>

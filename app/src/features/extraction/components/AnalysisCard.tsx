@@ -76,8 +76,10 @@ export function AnalysisCard({
           aria-live="polite"
           style={layout.grow}
         >
-          <Text variant="bodyStrong">{t("extraction.analyzing")}</Text>
-          <Text variant="caption" color="textMuted">
+          <Text variant="bodyStrong" maxScale={1.5}>
+            {t("extraction.analyzing")}
+          </Text>
+          <Text variant="caption" color="textMuted" maxScale={1.5}>
             {t("extraction.analyzingHint")}
           </Text>
         </View>
