@@ -103,6 +103,13 @@ Validade: 19/03/2026`);
     expect(fields).toMatchObject({ kind: "other", expiryDate: null });
   });
 
+  test("is not that of an authorization that a permit cites", () => {
+    const fields = extractFromLayout(
+      `${TRANSIT}\nválida até 20/04/26\n\nAutorização ambiental 4847761, válida até 15/01/2026.`,
+    );
+    expect(fields?.expiryDate).toBe("2026-04-20");
+  });
+
   test("follows the order that an English document's other dates show", () => {
     const fields = extractFromLayout(
       "# Firearms License\nIssued: 03/25/2026\nExpires: 03/04/2029",
@@ -115,6 +122,7 @@ describe("issue date", () => {
   test.each([
     "Data da Expedição: 01/03/2026",
     "EMISSAO 01/03/26",
+    "Emissão / Date of issue\n01 Mar 2026",
     "CRAF nº 900123456, de 1º de março de 2026",
     "Emissão: 1º/03/2026",
     "Data da NF: 05/02/2026\n1 de março de 2026",

@@ -167,6 +167,7 @@ test.each([
     "Calibre   Serial No.   Ammunition\n.38 SPL   5815659      200 rounds",
     { calibre: ".38 SPL", serial: "5815659" },
   ],
+  ["Marca    Browning\nModelo   X-Bolt Hunter", { model: "X-Bolt Hunter" }],
   ["Espécie: Garrucha", { firearmType: null }],
   [
     "Cadastro SINARM nº 2025/915592290-39",

@@ -26,7 +26,13 @@ export function getDateOwnership(
   if (label.subject) return isOwn(label.subject) ? "own" : "foreign";
 
   const antecedent = findAntecedent(cell, label);
-  if (antecedent && isOwn(antecedent)) return "own";
+  if (antecedent && isOwn(antecedent)) {
+    // A permit is an authorization, but can also cite another one, such as an environmental licence.
+    const mayBeCited =
+      antecedent !== document.ownSubjects[0] &&
+      (antecedent === "authorization" || antecedent === "licence");
+    return mayBeCited ? "doubtful" : "own";
+  }
   if (antecedent && canOwnDate(document, antecedent))
     return label.hasColon ? "doubtful" : "foreign";
 

@@ -11,7 +11,8 @@ import type { Word } from "./words";
 
 const HEADING_INDEX = createPhraseIndex(getEntries(SECTION_HEADINGS));
 const MAX_HEADING_WORD_COUNT = 8;
-const NUMBERED_HEADING = /^(?:\d{1,2}|[IVX]{1,4}) ?[.)–-] ?[A-ZÀ-Ú][^\d:]+:?$/;
+const NUMBERED_HEADING =
+  /^(?:\d{1,2} ?[.)–-] ?|[IVX]{1,4} ?[.)–-] )[A-ZÀ-Ú][^\d:]+:?$/;
 
 export interface Heading {
   section: Section;

@@ -89,7 +89,11 @@ function matchVocabulary(words: Word[]): Term[] {
 
 /** `gap` is the text between the two terms. */
 function mergeTerms(first: Term, second: Term, gap: string): Term | undefined {
-  if (first.field === second.field && ALIAS_GAP.test(gap)) {
+  if (
+    first.field === second.field &&
+    ALIAS_GAP.test(gap) &&
+    isNumberWord(first) === isNumberWord(second)
+  ) {
     // A translation or an abbreviation: "Validade / Expiry", "Certificado de Registro (CR)".
     return { ...first, subject: first.subject ?? second.subject };
   }

@@ -58,14 +58,20 @@ function withFirearmNoun(list: string): string[] {
   ]);
 }
 
-function withDateNoun(list: string): string[] {
-  return parseList(list).flatMap((phrase) => [
-    phrase,
-    `data de ${phrase}`,
-    `dt ${phrase}`,
-    `date of ${phrase}`,
-    `${phrase} date`,
-  ]);
+/** The languages are kept apart, or "Emissão / Date of issue" would match "emissao date". */
+function withDateNoun(portuguese: string, english: string): string[] {
+  return [
+    ...parseList(portuguese).flatMap((phrase) => [
+      phrase,
+      `data de ${phrase}`,
+      `dt ${phrase}`,
+    ]),
+    ...parseList(english).flatMap((phrase) => [
+      phrase,
+      `date of ${phrase}`,
+      `${phrase} date`,
+    ]),
+  ];
 }
 
 /** Phrases are written without accents, in lower case, with "#" for any spelling of "number". */
@@ -74,10 +80,12 @@ export const LABELS: LabelDefinition[] = [
   {
     field: "expiryDate",
     phrases: [
-      ...withDateNoun(`
+      ...withDateNoun(
+        `
         validade, vencimento, expiracao, vigencia, termino da validade, fim da validade,
-        final da validade, termino da vigencia, fim da vigencia, validade final, limite de validade,
-        expiry, expiration`),
+        final da validade, termino da vigencia, fim da vigencia, validade final, limite de validade`,
+        "expiry, expiration",
+      ),
       ...parseList(`
         prazo de validade, periodo de validade, prazo de vigencia, periodo de vigencia, valido, valida,
         valido ate, valida ate, validade ate, vigente, vigente ate, vence, vencendo, expira, expirando,
@@ -90,7 +98,7 @@ export const LABELS: LabelDefinition[] = [
     isAmbiguous: true,
     rank: 1,
     phrases: [
-      ...withDateNoun("termino, fim, final, retorno, end"),
+      ...withDateNoun("termino, fim, final, retorno", "end"),
       ...parseList(
         "val, venc, exp, ate, until, to, prazo, periodo autorizado, periodo do transporte",
       ),
@@ -100,7 +108,8 @@ export const LABELS: LabelDefinition[] = [
     field: "validFrom",
     phrases: [
       ...withDateNoun(
-        "inicio da validade, inicio da vigencia, validade inicial, effective",
+        "inicio da validade, inicio da vigencia, validade inicial",
+        "effective",
       ),
       ...parseList(
         "valid from, valido a partir de, valida a partir de, valido desde, valida desde",
@@ -110,12 +119,15 @@ export const LABELS: LabelDefinition[] = [
   {
     field: "validFrom",
     isAmbiguous: true,
-    phrases: withDateNoun("inicio, inicial, start"),
+    phrases: withDateNoun("inicio, inicial", "start"),
   },
   {
     field: "issueDate",
     phrases: [
-      ...withDateNoun("emissao, expedicao, concessao, issue, issuance, grant"),
+      ...withDateNoun(
+        "emissao, expedicao, concessao",
+        "issue, issuance, grant",
+      ),
       ...parseList(`
         emitido, emitida, expedido, expedida, concedido, concedida, emitido em, emitida em, expedido em,
         expedida em, concedido em, concedida em, issued, issued on, granted on, date issued, local e data de emissao,
@@ -198,7 +210,8 @@ export const LABELS: LabelDefinition[] = [
     field: "other",
     phrases: [
       ...withDateNoun(
-        "nascimento, birth, impressao, filiacao, fabricacao, aquisicao, compra, consulta, saida",
+        "nascimento, impressao, filiacao, fabricacao, aquisicao, compra, consulta, saida",
+        "birth",
       ),
       ...parseList(`
         local e data de nascimento, nome, nome completo, razao social, proprietario, cpf, cpf cnpj, cep, nascido, nascida,
