@@ -27,7 +27,8 @@ def connect(app, server_url):
 
     yield connect_client
     for client in clients:
-        client.eio.disconnect(abort=True)
+        # A closing handshake can make this client wait 3 s.
+        client.eio.ws.abort()
 
 
 def emit_feed_event(app, *devices):

@@ -15,13 +15,15 @@ from coldre.sync.schemas import SyncRequestSchema, SyncResponseSchema
 from coldre.sync.service import sync_records
 
 blueprint = Blueprint("sync", __name__)
+# Instances, since a schema class would be instantiated on each request.
+request_schema = SyncRequestSchema()
 response_schema = SyncResponseSchema()
 
 
 @blueprint.post("/sync")
 @jwt_required()
 @blueprint.doc(operationId="sync")
-@blueprint.arguments(SyncRequestSchema)
+@blueprint.arguments(request_schema)
 @blueprint.response(200, response_schema)
 def sync(body: dict[str, Any]) -> Response:
     """Push up to 500 changes and pull up to 500 records.
@@ -44,8 +46,8 @@ def sync(body: dict[str, Any]) -> Response:
         }
     )
     payload |= {collection.value: [] for collection in Collection}
-    for (collection, _record_id), record_body in result.bodies.items():
-        payload[collection].append(orjson.Fragment(record_body))
+    for collection, records_json in result.bodies:
+        payload[collection].append(orjson.Fragment(records_json))
     return Response(orjson.dumps(payload), mimetype="application/json")
 
 
