@@ -1,7 +1,7 @@
 import { type Column, splitIntoColumns } from "../layout/columns";
 import { getBoxesInRange, getOverlap, getRow } from "../layout/neighbors";
-import { getOffsetX, groupIntoRows, type TextBox } from "../layout/textBox";
 import { isAligned, isNextLine } from "../layout/stacks";
+import { getOffsetX, groupIntoRows, type TextBox } from "../layout/textBox";
 import type { Label } from "../text/labels";
 import { type Cell, isLabelCell, type Page } from "../text/page";
 
@@ -92,34 +92,46 @@ function findInColumn(
     const source =
       piece && row.find((candidate) => getOverlap(candidate, piece) > 0);
     if (!piece || !source) continue;
-    // A document's name, which may be a title as wide as the page, heads only what is aligned with it.
-    if (
-      label.field === "number" &&
-      !label.hasNumberWord &&
-      !label.hasColon &&
-      !isAligned(cell, piece) &&
-      row.length > 1 &&
-      headers.length === 1
-    )
+    // A title spans several columns, and heads only what is aligned with it.
+    if (mayBeTitle(label, headers) && row.length > 1 && !isAligned(cell, piece))
       return undefined;
     const pieceText =
       piece === source ? withWrappedLine(page, source, cell) : piece.text;
     const text = isLabelCell(source) ? undefined : pieceText;
-    const mirrorsHeaders =
-      row === rows[0] &&
-      row.length > 1 &&
-      row.length === headers.length &&
-      !row.some(isLabelCell) &&
-      headers.every(
-        ({ cell: other }) =>
-          other.top < piece.top - piece.fontSize / 2 &&
-          !/\d\d/.test(other.text),
-      );
-    if (mirrorsHeaders || getOverlap(piece, header) > 0)
-      return text ?? unaligned;
+    const isInColumn =
+      getOverlap(piece, header) > 0 ||
+      (row === rows[0] && mirrorsHeaders(row, headers, piece));
+    if (isInColumn) return text ?? unaligned;
     if (row === rows[0]) unaligned = text;
   }
   return unaligned;
+}
+
+function mayBeTitle(
+  { field, hasNumberWord, hasColon }: Label,
+  headers: Header[],
+): boolean {
+  return (
+    field === "number" && !hasNumberWord && !hasColon && headers.length === 1
+  );
+}
+
+/** Whether `row` has one value for each label above it, however they are aligned. */
+function mirrorsHeaders(
+  row: Cell[],
+  headers: Header[],
+  value: TextBox,
+): boolean {
+  const areLabelsAbove = headers.every(
+    ({ cell }) =>
+      cell.top < value.top - value.fontSize / 2 && !/\d\d/.test(cell.text),
+  );
+  return (
+    areLabelsAbove &&
+    row.length > 1 &&
+    row.length === headers.length &&
+    !row.some(isLabelCell)
+  );
 }
 
 /** The value's text, with its second line if it wraps. */
