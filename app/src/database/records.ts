@@ -19,6 +19,12 @@ export interface RecordOrigin {
   removedByClub: boolean;
 }
 
+export const MANUAL_ORIGIN: RecordOrigin = {
+  source: "manual",
+  entityId: null,
+  removedByClub: false,
+};
+
 export interface RecordSet {
   firearms: Firearm[];
   documents: WalletDocument[];

@@ -2,23 +2,17 @@ import type { Attachment } from "@/features/attachments/domain/attachment";
 import type { WalletDocument } from "@/features/documents/domain/document";
 import type { Firearm } from "@/features/firearms/domain/firearm";
 
-import type { SyncedRecord } from "./records";
+import { MANUAL_ORIGIN, type SyncedRecord } from "./records";
 
 // A tombstone keeps the id and the time of the deletion, and no content.
 type Identity = Pick<SyncedRecord, "id" | "updatedAt">;
-
-const NO_ORIGIN = {
-  source: "manual",
-  entityId: null,
-  removedByClub: false,
-} as const;
 
 export function createFirearmTombstone({ id, updatedAt }: Identity): Firearm {
   return {
     id,
     updatedAt,
     deleted: true,
-    ...NO_ORIGIN,
+    ...MANUAL_ORIGIN,
     createdAt: updatedAt,
     type: "pistol",
     make: "",
@@ -37,7 +31,7 @@ export function createDocumentTombstone({
     id,
     updatedAt,
     deleted: true,
-    ...NO_ORIGIN,
+    ...MANUAL_ORIGIN,
     firearmId: null,
     kind: "other",
     number: "",

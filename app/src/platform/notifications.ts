@@ -20,6 +20,8 @@ export interface ScheduledNotification extends NotificationContent {
 
 /** Local notifications. iOS holds 64 pending requests and Android 500. */
 export interface Notifications {
+  /** False on Android, where a force stop cancels the alarms although their ids stay listed. */
+  readonly survivesForceStop: boolean;
   getPermission(): Promise<NotificationPermission>;
   /** `channelName` is what Android's settings call the app's notifications. */
   requestPermission(channelName: string): Promise<NotificationPermission>;

@@ -17,6 +17,7 @@ const getTriggerMs = ({ date, hour }: ScheduledNotification) =>
   toLocalTime(date, hour).getTime();
 
 export class FakeNotifications implements Notifications {
+  survivesForceStop = true;
   permission: NotificationPermission = "undetermined";
   /** The user's answer to the prompt, which the OS shows only once. */
   promptAnswer: "granted" | "denied" = "granted";

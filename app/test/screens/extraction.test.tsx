@@ -90,6 +90,19 @@ describe("the document form", () => {
     expect(screen.queryAllByHintText("Filled from the file")).toEqual([]);
   });
 
+  test("removing the wrong file removes the values that came from it", async () => {
+    await (
+      await startSlowAnalysis()
+    )();
+    await screen.findByText(/filled from the file/);
+    await typeText("Number", "TYPED-1");
+
+    await press("Remove IMG_0042.jpg");
+
+    expect(screen.getByLabelText("Expiry date")).toHaveDisplayValue("");
+    expect(screen.getByLabelText("Number")).toHaveDisplayValue("TYPED-1");
+  });
+
   test("an unreadable file says so and stays attached", async () => {
     const platform = await openApp();
     await openPersonalDocumentForm();

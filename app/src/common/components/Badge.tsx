@@ -24,16 +24,9 @@ interface Props {
   label: string;
   icon: IconName;
   tone?: Tone;
-  /** Replaces `label` for a screen reader. */
-  spokenLabel?: string;
 }
 
-export function Badge({
-  label,
-  icon,
-  tone = "primary",
-  spokenLabel,
-}: Props): ReactNode {
+export function Badge({ label, icon, tone = "primary" }: Props): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = toneColors[tone];
   return (
@@ -42,7 +35,7 @@ export function Badge({
       <Text
         variant="label"
         color={foreground}
-        aria-label={spokenLabel}
+
         style={styles.label}
       >
         {label}

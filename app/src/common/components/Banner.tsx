@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useAction, type Action } from "../hooks/useAction";
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import { createStylesHook } from "../theme/createStylesHook";
 import { layout } from "../theme/layout";
 import { useTheme } from "../theme/ThemeContext";
@@ -79,6 +80,7 @@ export function Banner({
   const styles = useStyles();
   const { t } = useTranslation();
   const { colors, hasLargeText } = useTheme();
+  useAnnouncement(tone === "expired" ? message : undefined);
   const { foreground, background } = toneColors[tone];
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>

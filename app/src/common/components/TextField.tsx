@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { TextInput } from "react-native-paper";
 
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import { createStylesHook } from "../theme/createStylesHook";
 import { useTheme } from "../theme/ThemeContext";
 import { radii, spacing } from "../theme/tokens";
@@ -110,6 +111,7 @@ export function FieldNote({
 }: Pick<TextFieldProps, "error" | "hint">): ReactNode {
   const styles = useStyles();
   const note = error ?? hint;
+  useAnnouncement(error);
   return (
     !!note && (
       <Text

@@ -27,6 +27,7 @@ export function createNotifications(): Notifications {
   });
 
   return {
+    survivesForceStop: Platform.OS !== "android",
     getPermission,
     async requestPermission(channelName) {
       if (Platform.OS === "android") {

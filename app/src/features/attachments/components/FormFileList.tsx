@@ -72,7 +72,7 @@ export function FormFileList({
         />
       )}
       {activity === "idle" && !hasFiles && (
-        <Card onPress={openSourceSheet} style={[layout.row, styles.dropZone]}>
+        <Card onPress={openSourceSheet} style={[layout.row, styles.invitation]}>
           <IconTile icon="text-box-search-outline" />
           <View style={layout.grow}>
             <Text variant="bodyStrong" color="primary">

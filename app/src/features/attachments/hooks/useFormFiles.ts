@@ -10,6 +10,8 @@ import type { FormDraft } from "../services/formDraft";
 export interface FormFiles {
   /** Encrypted and on the phone, but in no record until the form is saved. */
   files: AttachmentFile[];
+  /** What was read from the last of `files` that could be read. */
+  extracted: ExtractedFields | null;
   activity: "idle" | "importing" | "analyzing";
   failure: ImportFailure | "notRead" | null;
   attachFile: (source: FileSource) => Promise<void>;
@@ -21,6 +23,8 @@ interface Options {
   initialFiles: AttachmentFile[];
   getDraft: () => Omit<FormDraft, "files">;
   onExtracted: (fields: ExtractedFields) => void;
+  /** Receives what had been read from a file that the user removes. */
+  onWithdrawn: (fields: ExtractedFields) => void;
 }
 
 /** The files that a form has picked: importing, reading, and removing those that are never saved. */
@@ -28,16 +32,21 @@ export function useFormFiles({
   initialFiles,
   getDraft,
   onExtracted,
+  onWithdrawn,
 }: Options): FormFiles {
   const { attachmentAnalyzer, attachmentImporter, formDraft } = useServices();
   const [files, setFiles] = useState(initialFiles);
   const [activity, setActivity] = useState<FormFiles["activity"]>("idle");
   const [failure, setFailure] = useState<FormFiles["failure"]>(null);
+  const [fieldsByFile, setFieldsByFile] = useState(
+    new Map<AttachmentFile, ExtractedFields>(),
+  );
   const analysis = useRef<AbortController>(null);
 
   const releaseResources = useEffectEvent(() => {
     analysis.current?.abort();
-    attachmentImporter.removeUnsaved(files);
+    // Android can destroy the screen behind a picker, and the stored draft still needs the files.
+    if (activity !== "importing") attachmentImporter.removeUnsaved(files);
   });
   useEffect(() => () => releaseResources(), []);
 
@@ -53,12 +62,15 @@ export function useFormFiles({
     const fields = await attachmentAnalyzer.analyzeAttachment(file, signal);
     if (signal.aborted) return;
     setActivity("idle");
-    if (fields) onExtracted(fields);
-    else setFailure("notRead");
+    if (!fields) return setFailure("notRead");
+    setFieldsByFile((current) => new Map(current).set(file, fields));
+    onExtracted(fields);
   }
 
   return {
     files,
+    extracted:
+      files.flatMap((file) => fieldsByFile.get(file) ?? []).at(-1) ?? null,
     activity,
     failure,
     cancelAnalysis,
@@ -80,6 +92,8 @@ export function useFormFiles({
       setFailure(null);
       setFiles((current) => current.filter((other) => other !== file));
       attachmentImporter.removeUnsaved([file]);
+      const fields = fieldsByFile.get(file);
+      if (fields) onWithdrawn(fields);
     },
   };
 }

@@ -2,7 +2,7 @@ import { createStylesHook } from "@/common/theme/createStylesHook";
 import { spacing } from "@/common/theme/tokens";
 
 export const useAttachmentStyles = createStylesHook(({ colors }) => ({
-  dropZone: {
+  invitation: {
     borderStyle: "dashed",
     borderWidth: 1.5,
     borderColor: colors.primary,

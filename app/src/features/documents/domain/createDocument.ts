@@ -1,3 +1,4 @@
+import { MANUAL_ORIGIN } from "@/database/records";
 import type { RecordEdits } from "@/database/recordWriter";
 import type { AttachmentFile } from "@/features/attachments/domain/attachment";
 
@@ -28,9 +29,7 @@ export function createDocument(
     id,
     firearmId,
     archived: false,
-    source: "manual",
-    entityId: null,
-    removedByClub: false,
+    ...MANUAL_ORIGIN,
     deleted: false,
   };
 }

@@ -18,7 +18,10 @@ import {
 } from "@/features/extraction/hooks/useFirearmOffer";
 import { useCollection } from "@/features/firearms/hooks/useCollection";
 
-import { toDocumentFormValues } from "../domain/documentForm";
+import {
+  toDocumentFormValues,
+  type DocumentFormValues,
+} from "../domain/documentForm";
 import {
   resolveFormTarget,
   type DocumentFormTarget,
@@ -56,7 +59,6 @@ export function useDocumentForm({
     ...toDocumentFormValues(original ?? { kind: renewed?.kind }),
     ...draft?.values,
   });
-  const [extracted, setExtracted] = useState<ExtractedFields | null>(null);
   const [removedAttachmentIds, removeSavedAttachment] = useToggleSet<string>();
   const [copyFirearmIds, toggleCopyFirearm] = useToggleSet(
     renewedCopies.flatMap((copy) => copy.firearmId ?? []),
@@ -65,10 +67,9 @@ export function useDocumentForm({
     ({ id }) => !removedAttachmentIds.includes(id),
   );
 
-  function fillFromFile(fields: ExtractedFields): void {
+  function toFormValues(fields: ExtractedFields): DocumentFormValues {
     const kind = target.kinds.find((candidate) => candidate === fields.kind);
-    autofill.fillEmptyFields(toDocumentFormValues({ ...fields, kind }));
-    setExtracted(fields);
+    return toDocumentFormValues({ ...fields, kind });
   }
 
   const formFiles = useFormFiles({
@@ -78,10 +79,10 @@ export function useDocumentForm({
       routeParams: targetIds,
       values: form.getValues(),
     }),
-    onExtracted: fillFromFile,
+    onExtracted: (fields) => autofill.fillEmptyFields(toFormValues(fields)),
+    onWithdrawn: (fields) => autofill.withdrawValues(toFormValues(fields)),
   });
-  const hasNewFiles = formFiles.files.length > 0;
-  const firearmOffer = useFirearmOffer(firearm, hasNewFiles ? extracted : null);
+  const firearmOffer = useFirearmOffer(firearm, formFiles.extracted);
 
   async function saveDocument(): Promise<string | null> {
     const fields = await readValidValues(form);
@@ -116,7 +117,7 @@ export function useDocumentForm({
     toggleCopyFirearm,
     hasChanges:
       form.formState.isDirty ||
-      hasNewFiles ||
+      formFiles.files.length > 0 ||
       removedAttachmentIds.length > 0 ||
       copyFirearmIds.length !== renewedCopies.length ||
       draft !== null,

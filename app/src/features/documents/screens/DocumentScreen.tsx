@@ -29,7 +29,12 @@ import { OldCertificateBanner } from "../components/OldCertificateBanner";
 import { StatusBadge } from "../components/StatusBadge";
 import { ValidityBar } from "../components/ValidityBar";
 
-export function DocumentScreen({
+export function DocumentScreen(props: ScreenProps<"Document">): ReactNode {
+  // A reminder or a renewal can change the route's document, and an open dialog must not carry over.
+  return <DocumentDetails key={props.route.params.documentId} {...props} />;
+}
+
+function DocumentDetails({
   navigation,
   route,
 }: ScreenProps<"Document">): ReactNode {

@@ -98,6 +98,7 @@ export function PresentationScreen({ firearmId, onClose }: Props): ReactNode {
         }
         renderItem={({ item, index }) => (
           <View
+            collapsable={false}
             aria-hidden={index !== pageIndex}
             style={{ width, height: pageHeight }}
           >

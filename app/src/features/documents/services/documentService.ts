@@ -1,3 +1,4 @@
+import { applyChangedFields } from "@/database/applyChangedFields";
 import type { RecordRepository } from "@/database/recordRepository";
 import type { RecordEdits, RecordWriter } from "@/database/recordWriter";
 import {
@@ -85,9 +86,13 @@ export function createDocumentService({
     return {
       firearms: getFirearmEdits(input),
       documents: [
-        original
-          ? { ...original, ...fields }
-          : createDocument(documentId, firearmId, fields),
+        ...(original
+          ? applyChangedFields(
+              repository.documents.find(documentId),
+              original,
+              fields,
+            )
+          : [createDocument(documentId, firearmId, fields)]),
         ...copies,
         ...getArchiveEdits(input.renewedDocumentIds, true),
       ],

@@ -51,7 +51,6 @@ export function useFirearmForm({
   // Kept from the first render, so that a sync cannot pull the record from under the form.
   const [original] = useState(firearmsById.get(firearmId ?? "")?.firearm);
   const draft = useResumedDraft(resumesDraft);
-  const [isOtherKindAttached, setIsOtherKindAttached] = useState(false);
 
   const form = useForm({
     resolver: zodResolver(firearmFormSchema),
@@ -70,7 +69,13 @@ export function useFirearmForm({
     // Another document's number and dates must not become the CRAF's.
     if (fields.kind === "craf")
       certificate.autofill.fillEmptyFields(toDocumentFormValues(fields));
-    setIsOtherKindAttached(fields.kind !== null && fields.kind !== "craf");
+  }
+
+  function withdrawFile(fields: ExtractedFields): void {
+    autofill.withdrawValues(
+      toFirearmFormValues({ ...fields, type: fields.firearmType }),
+    );
+    certificate.autofill.withdrawValues(toDocumentFormValues(fields));
   }
 
   const formFiles = useFormFiles({
@@ -81,6 +86,7 @@ export function useFirearmForm({
       values: { ...certificate.form.getValues(), ...form.getValues() },
     }),
     onExtracted: fillFromFile,
+    onWithdrawn: withdrawFile,
   });
   const { files } = formFiles;
 
@@ -102,7 +108,7 @@ export function useFirearmForm({
     autofill,
     certificate,
     formFiles,
-    isOtherKindAttached: isOtherKindAttached && files.length > 0,
+    isOtherKindAttached: (formFiles.extracted?.kind ?? "craf") !== "craf",
     hasChanges: form.formState.isDirty || files.length > 0 || draft !== null,
     saveFirearm,
   };

@@ -1,4 +1,6 @@
+import { applyChangedFields } from "@/database/applyChangedFields";
 import type { RecordRepository } from "@/database/recordRepository";
+import { MANUAL_ORIGIN } from "@/database/records";
 import type { RecordEdits, RecordWriter } from "@/database/recordWriter";
 import {
   createAttachmentTombstone,
@@ -59,23 +61,24 @@ export function createFirearmService({
     };
   }
 
+  function createFirearm(
+    id: string,
+    fields: FirearmFields,
+  ): Omit<Firearm, "updatedAt"> {
+    const createdAt = new Date(clock.getEpochMs()).toISOString();
+    return { ...fields, ...MANUAL_ORIGIN, id, createdAt, deleted: false };
+  }
+
   return {
     async saveFirearm({ original, fields, certificate }) {
-      const firearm = {
-        id: createId(),
-        createdAt: new Date(clock.getEpochMs()).toISOString(),
-        source: "manual" as const,
-        entityId: null,
-        removedByClub: false,
-        deleted: false,
-        ...original,
-        ...fields,
-      };
+      const id = original?.id ?? createId();
       await recordWriter.edit(() => ({
-        firearms: [firearm],
-        ...(certificate && createCertificateRecords(firearm.id, certificate)),
+        firearms: original
+          ? applyChangedFields(repository.firearms.find(id), original, fields)
+          : [createFirearm(id, fields)],
+        ...(certificate && createCertificateRecords(id, certificate)),
       }));
-      return firearm.id;
+      return id;
     },
     deleteFirearm: (firearm) =>
       recordWriter.edit(() => {

@@ -31,8 +31,10 @@ export function LockGate({ onErase, children }: Props): ReactNode {
 
   return (
     <View style={layout.fill}>
-      <View aria-hidden={isCovered} style={layout.fill}>
+      {/* A flattened view would be created at each toggle, and its native children moved. */}
+      <View collapsable={false} aria-hidden={isCovered} style={layout.fill}>
         <View
+          collapsable={false}
           aria-hidden={isLocked}
           style={[layout.fill, isLocked && styles.hidden]}
         >

@@ -61,6 +61,16 @@ test("setting the clock forward does not shorten a lockout", async () => {
   expect(pin.getRemainingLockoutMs()).toBe(30_000);
 });
 
+test("after eight failures, setting the clock forward and restarting still costs 4 minutes", async () => {
+  await failPin(8);
+
+  platform.clock.setTime("2030-01-01T00:00");
+
+  expect((await loadPinService(platform)).getRemainingLockoutMs()).toBe(
+    240_000,
+  );
+});
+
 test("setting the clock back does not lengthen a lockout", async () => {
   await failPin(5);
 

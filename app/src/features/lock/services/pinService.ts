@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { deriveKey } from "@/common/crypto/deriveKey";
 import type { Platform } from "@/platform/platform";
 
-import { getLockoutMs } from "../domain/lockout";
+import { getLockoutMs, getRestartLockoutMs } from "../domain/lockout";
 
 const ITERATION_COUNT = 600_000;
 const SALT_BYTE_COUNT = 16;
@@ -46,15 +46,20 @@ export async function loadPinService({
     ? (JSON.parse(storedAttempts) as StoredAttempts)
     : NO_ATTEMPTS;
 
-  function getLockoutState() {
+  function getLockoutState(minimumMs = 0) {
     // Bounded, so that a clock set back cannot lock the owner out for longer.
     const remainingMs = Math.min(
       attempts.lockUntil - clock.getEpochMs(),
       getLockoutMs(attempts.failedPinCount),
     );
-    return { lockoutDeadlineMs: clock.getMonotonicMs() + remainingMs };
+    return {
+      lockoutDeadlineMs:
+        clock.getMonotonicMs() + Math.max(remainingMs, minimumMs),
+    };
   }
-  const store = createStore(getLockoutState);
+  const store = createStore(() =>
+    getLockoutState(getRestartLockoutMs(attempts.failedPinCount)),
+  );
 
   const getRemainingLockoutMs = () =>
     Math.max(0, store.getState().lockoutDeadlineMs - clock.getMonotonicMs());

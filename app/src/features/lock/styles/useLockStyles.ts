@@ -1,3 +1,5 @@
+import { Platform } from "react-native";
+
 import { createStylesHook } from "@/common/theme/createStylesHook";
 import { radii, spacing } from "@/common/theme/tokens";
 
@@ -7,7 +9,11 @@ export const useLockStyles = createStylesHook(({ colors, isCompact }) => ({
     inset: 0,
     backgroundColor: colors.background,
   },
-  hidden: { opacity: 0, pointerEvents: "none" },
+  // On Android a hardware keyboard can focus and press a transparent view.
+  hidden:
+    Platform.OS === "android"
+      ? { display: "none" }
+      : { opacity: 0, pointerEvents: "none" },
   logo: { width: 76, height: 76, padding: 0, borderRadius: radii.summary },
   pad: {
     alignItems: "center",

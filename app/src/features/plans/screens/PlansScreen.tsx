@@ -34,8 +34,10 @@ export function PlansScreen(): ReactNode {
   const paidPlanIds: PaidPlanId[] = isMember
     ? ["premium", "partner"]
     : ["premium"];
-  // A second subscription would be billed beside the first; the store's own screen changes plans.
-  const canPurchase = planId === "free" && !entitlement && !isPurchasePending;
+  // The store replaces its own subscription, but one bought elsewhere would be billed beside the new one.
+  const canPurchase = (id: PaidPlanId) =>
+    !isPurchasePending &&
+    (entitlement ? entitlement.planId !== id : planId === "free");
   const isPartnerInactive =
     entitlement?.planId === "partner" && planId !== "partner";
 
@@ -92,7 +94,7 @@ export function PlansScreen(): ReactNode {
               isCurrent={id === planId}
               offer={offers.data?.find((offer) => offer.planId === id)}
               onPurchase={
-                canPurchase
+                canPurchase(id)
                   ? () => purchasePlan(id).catch(showStoreFailure)
                   : undefined
               }

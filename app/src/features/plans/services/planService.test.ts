@@ -10,6 +10,7 @@ async function getPlanAfterRestart(platform: FakePlatform) {
     platform,
     lock: { runExternalActivity: (task) => task() },
   });
+  plans.start();
   await plans.refresh();
   return plans.store.getState().planId;
 }
@@ -39,6 +40,17 @@ test("online, an expired subscription ends at once", async () => {
   platform.clock.advance(2 * DAY_MS);
 
   expect(await getPlanAfterRestart(platform)).toBe("free");
+});
+
+test("offline, a store that lists no subscription does not end the grace period", async () => {
+  const platform = createPlatform();
+  platform.billing.grant("premium", DAY_MS);
+  await getPlanAfterRestart(platform);
+
+  platform.device.setOnline(false);
+  platform.clock.advance(2 * DAY_MS);
+
+  expect(await getPlanAfterRestart(platform)).toBe("premium");
 });
 
 test("the store alone does not grant Partner Premium", async () => {

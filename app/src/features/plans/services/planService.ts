@@ -56,6 +56,8 @@ export async function loadPlanService({
     ? (JSON.parse(storedGrants) as Grants)
     : { store: null, server: null };
 
+  let isOnline = true;
+
   const getPlanId = () =>
     resolvePlan([grants.server, grants.store], clock.getEpochMs());
   const store = createStore<PlanState>(() => ({
@@ -92,11 +94,13 @@ export async function loadPlanService({
 
   async function refresh(): Promise<void> {
     try {
-      applyEntitlement(await billing.entitlement());
+      const entitlement = await billing.entitlement();
+      // Offline, the store's own cache cannot know of a renewal, so its "none" proves nothing.
+      if (entitlement || isOnline) applyEntitlement(entitlement);
     } catch (error) {
       logFailure("refreshEntitlement", error);
-      store.setState({ planId: getPlanId() });
     }
+    store.setState({ planId: getPlanId() });
   }
 
   return {
@@ -120,8 +124,13 @@ export async function loadPlanService({
     },
     setServerGrant: (grant) => updateGrants({ server: grant }),
     start() {
-      void refresh();
+      // Until the first report, which also starts the first check.
+      isOnline = false;
       return combineSubscriptions([
+        device.onConnectivityChange((isConnected) => {
+          isOnline = isConnected;
+          void refresh();
+        }),
         billing.onEntitlementChange(() => void refresh()),
         device.onLifecycleChange((state) => {
           if (state === "active") void refresh();

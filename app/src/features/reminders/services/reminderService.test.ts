@@ -73,6 +73,29 @@ test("an unchanged schedule makes no call to the system", async () => {
   expect(platform.notifications.callCounts).toMatchObject({ schedule, cancel });
 });
 
+test("a new process arms the alarms again where a force stop can cancel them", async () => {
+  platform.notifications.survivesForceStop = false;
+  await seedExpiries([10]);
+  platform.notifications.callCounts.schedule = 0;
+
+  await seedPhone(platform);
+
+  expect(platform.notifications.callCounts.schedule).toBe(11);
+});
+
+test("a reminder that the system has not delivered at 09:30 is not cancelled", async () => {
+  await seedExpiries([0]);
+  const lateIds = await platform.notifications.listScheduledIds();
+  jest
+    .spyOn(platform.notifications, "listScheduledIds")
+    .mockResolvedValue(lateIds);
+  platform.clock.setTime(`${TODAY}T09:30`);
+
+  await seedPhone(platform);
+
+  expect(platform.notifications.callCounts.cancel).toBe(0);
+});
+
 test("a change of language rewords the pending notifications", async () => {
   await seedExpiries([0]);
 

@@ -6,6 +6,7 @@ import {
   addDays,
   toCalendarDate,
   toLocalTime,
+  type CalendarDate,
 } from "@/common/dates/calendarDate";
 import { logFailure } from "@/common/logging";
 import type { Collection } from "@/features/firearms/domain/collection";
@@ -60,14 +61,20 @@ export function createReminderService({
   const mutex = new Mutex();
   let isReconcileQueued = false;
   let hasRequestedPermission = false;
+  let areAlarmsArmed = notifications.survivesForceStop;
 
-  function listExpectedNotifications(): ScheduledNotification[] {
+  /** The first date whose reminder time is still ahead. */
+  function getFirstDate(): CalendarDate {
     const earliestMs = clock.getEpochMs() + SCHEDULING_MARGIN_MS;
     const today = toCalendarDate(earliestMs);
-    const firstDate =
-      toLocalTime(today, REMINDER_HOUR).getTime() > earliestMs
-        ? today
-        : addDays(today, 1);
+    return toLocalTime(today, REMINDER_HOUR).getTime() > earliestMs
+      ? today
+      : addDays(today, 1);
+  }
+
+  function listExpectedNotifications(
+    firstDate: CalendarDate,
+  ): ScheduledNotification[] {
     const subjects = listReminderSubjects(
       collection.store.getState(),
       preferences.getState().areRenewalNoticesEnabled,
@@ -83,7 +90,7 @@ export function createReminderService({
       );
       return {
         ...content,
-        id: hash.digest("hex"),
+        id: `${planned.date}:${hash.digest("hex")}`,
         date: planned.date,
         hour: REMINDER_HOUR,
       };
@@ -107,7 +114,8 @@ export function createReminderService({
   }
 
   async function applySchedule(): Promise<void> {
-    const expected = listExpectedNotifications();
+    const firstDate = getFirstDate();
+    const expected = listExpectedNotifications(firstDate);
     const permission = await resolvePermission(expected.length > 0);
     store.setState({ permission });
 
@@ -115,13 +123,17 @@ export function createReminderService({
     const scheduledIds = new Set(await notifications.listScheduledIds());
     // Cancelling first keeps the count under the system's limit.
     for (const id of scheduledIds) {
-      if (!expectedIds.has(id)) await notifications.cancel(id);
+      // Android can deliver the reminder that was last due up to an hour late.
+      const isAwaitingDelivery = id.startsWith(addDays(firstDate, -1));
+      if (!expectedIds.has(id) && !isAwaitingDelivery)
+        await notifications.cancel(id);
     }
     if (permission !== "granted") return;
     for (const notification of expected) {
-      if (!scheduledIds.has(notification.id))
+      if (!areAlarmsArmed || !scheduledIds.has(notification.id))
         await notifications.schedule(notification);
     }
+    areAlarmsArmed = true;
   }
 
   function reconcile(): Promise<void> {
