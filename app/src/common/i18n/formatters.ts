@@ -42,7 +42,7 @@ export function formatInstant(
   return t("common.dateAt", { date: formatDate(t, date), time });
 }
 
-export function formatFileSize(language: string, sizeBytes: number): string {
+export function formatByteCount(language: string, sizeBytes: number): string {
   const kilobytes = Math.ceil(sizeBytes / 1024);
   if (kilobytes < 1024) return `${kilobytes} kB`;
   return `${(kilobytes / 1024).toLocaleString(language, { maximumFractionDigits: 1 })} MB`;

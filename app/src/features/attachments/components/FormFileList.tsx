@@ -17,7 +17,7 @@ import type { FormFiles } from "../hooks/useFormFiles";
 import type { FileSource } from "../services/attachmentImporter";
 import { useAttachmentStyles } from "../styles/useAttachmentStyles";
 
-import { AttachmentRow } from "./AttachmentRow";
+import { AttachmentCard } from "./AttachmentCard";
 
 interface Props {
   formFiles: FormFiles;
@@ -53,7 +53,7 @@ export function FormFileList({
   return (
     <>
       {files.map((file) => (
-        <AttachmentRow
+        <AttachmentCard
           key={file.localPath}
           file={file}
           onRemove={() => formFiles.removeFile(file)}

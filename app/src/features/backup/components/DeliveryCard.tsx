@@ -6,7 +6,7 @@ import { Banner } from "@/common/components/Banner";
 import { Button } from "@/common/components/Button";
 import { ListRow } from "@/common/components/ListRow";
 import { showToast } from "@/common/components/Toast";
-import { formatFileSize } from "@/common/i18n/formatters";
+import { formatByteCount } from "@/common/i18n/formatters";
 import { logFailure } from "@/common/logging";
 
 import type { ExportedBackup } from "../services/backupExporter";
@@ -69,7 +69,7 @@ export function DeliveryCard({
       <ListRow
         icon="file-lock-outline"
         title={exported.fileName}
-        description={formatFileSize(i18n.language, exported.sizeBytes)}
+        description={formatByteCount(i18n.language, exported.sizeBytes)}
       />
       {omittedCount > 0 && (
         <Banner

@@ -20,8 +20,9 @@ import { useLiveRecords } from "../hooks/useLiveRecords";
 import type { RestoreFlow } from "../hooks/useRestore";
 import type { StagedRestore } from "../services/backupRestorer";
 
-import { ContentsCard, RecordCounts } from "./ContentsCard";
+import { ContentsCard } from "./ContentsCard";
 import { ErrorBanner } from "./ErrorBanner";
+import { RecordCounts } from "./RecordCounts";
 
 interface Props {
   staged: StagedRestore;

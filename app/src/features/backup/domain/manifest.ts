@@ -71,7 +71,7 @@ const defineRecordList = <Row extends { id: string }>(row: z.ZodType<Row>) =>
   z
     .array(row)
     .refine(
-      (rows) => new Set(rows.map((each) => each.id)).size === rows.length,
+      (rows) => new Set(rows.map(({ id }) => id)).size === rows.length,
       "Duplicate id",
     );
 

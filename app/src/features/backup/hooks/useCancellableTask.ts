@@ -1,6 +1,8 @@
 import { useEffect, useRef, useState } from "react";
 
-import { CancelledError, type TaskControl } from "../services/progress";
+import { CancelledError } from "@/common/cancellation";
+
+import { type TaskControl } from "../services/progress";
 
 interface CancellableTask {
   /** Null while no task runs. */

@@ -1,5 +1,6 @@
 import { randomBytes } from "node:crypto";
 
+import { CancelledError } from "@/common/cancellation";
 import { CHUNK_BYTE_COUNT } from "@/common/crypto/byteStream";
 import { createFirearmTombstone } from "@/database/tombstones";
 import { DiskFullError } from "@/platform/fileStore";
@@ -16,8 +17,6 @@ import {
 } from "../../../../test/backup/backupPhone";
 import { decryptBackup } from "../../../../test/backup/referenceFormat";
 import { buildFirearm } from "../../../../test/support/records";
-
-import { CancelledError } from "./progress";
 
 let phone: Phone;
 

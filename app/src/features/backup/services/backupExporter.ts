@@ -1,3 +1,4 @@
+import { throwIfCancelled } from "@/common/cancellation";
 import { type ByteSink, DamagedFileError } from "@/common/crypto/byteStream";
 import { digestStream } from "@/common/crypto/digestStream";
 import { writeFile } from "@/common/crypto/fileStreams";
@@ -14,11 +15,7 @@ import { DiskFullError, type FileStore } from "@/platform/fileStore";
 import { sumAttachmentBytes } from "../domain/manifest";
 
 import { verifyDigest, writeBackup } from "./backupFormat";
-import {
-  createProgressTracker,
-  type TaskControl,
-  throwIfCancelled,
-} from "./progress";
+import { createProgressTracker, type TaskControl } from "./progress";
 
 const EXPORT_DIRECTORY = "backup";
 
@@ -132,7 +129,9 @@ export function createBackupExporter({
   }
 
   function listRecordsExcept(omissions: Omission[]): RecordSet {
-    const omittedIds = new Set(omissions.map((each) => each.attachment.id));
+    const omittedIds = new Set(
+      omissions.map(({ attachment }) => attachment.id),
+    );
     const records = repository.listLive();
     const attachments = records.attachments.filter(
       (attachment) => !omittedIds.has(attachment.id),

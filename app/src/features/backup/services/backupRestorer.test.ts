@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from "node:crypto";
 
+import { CancelledError } from "@/common/cancellation";
 import { CHUNK_BYTE_COUNT, DamagedFileError } from "@/common/crypto/byteStream";
 import { createFirearmTombstone } from "@/database/tombstones";
 import { MAX_ATTACHMENT_BYTES } from "@/features/attachments/domain/attachment";
@@ -21,8 +22,6 @@ import {
   startPhone,
 } from "../../../../test/backup/backupPhone";
 import { buildDocument, buildFirearm } from "../../../../test/support/records";
-
-import { CancelledError } from "./progress";
 
 let oldPhone: Phone;
 let newPhone: Phone;

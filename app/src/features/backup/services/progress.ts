@@ -1,8 +1,5 @@
+import { throwIfCancelled } from "@/common/cancellation";
 import type { ByteSink, ByteSource } from "@/common/crypto/byteStream";
-
-export class CancelledError extends Error {
-  override name = "CancelledError";
-}
 
 export interface TaskControl {
   /** Aborting rejects the task with CancelledError at its next chunk. */
@@ -15,11 +12,6 @@ interface ProgressTracker {
   getProcessedBytes(): number;
   trackSink(sink: ByteSink): ByteSink;
   trackSource(source: ByteSource): ByteSource;
-}
-
-export function throwIfCancelled(signal: AbortSignal): void {
-  // React Native's AbortSignal has no throwIfAborted().
-  if (signal.aborted) throw new CancelledError("The signal was aborted");
 }
 
 /** Wraps streams so that the bytes passing through them count towards `totalBytes`. */

@@ -3,7 +3,7 @@ import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/common/components/Button";
-import { AttachmentRow } from "@/features/attachments/components/AttachmentRow";
+import { AttachmentCard } from "@/features/attachments/components/AttachmentCard";
 import { useAttachments } from "@/features/attachments/hooks/useAttachments";
 import { TransferStatus } from "@/features/sync/components/TransferStatus";
 
@@ -33,7 +33,7 @@ export function DocumentAttachments({
   }
   return attachments.map((attachment) => (
     <Fragment key={attachment.id}>
-      <AttachmentRow
+      <AttachmentCard
         file={attachment}
         onOpen={() =>
           navigation.navigate("Attachment", { attachmentId: attachment.id })

@@ -7,7 +7,7 @@ import { Banner } from "@/common/components/Banner";
 import { FormSelectField, FormTextField } from "@/common/components/FormFields";
 import { RecordForm } from "@/common/components/RecordForm";
 import { parseDateInput } from "@/common/dates/dateInput";
-import { AttachmentRow } from "@/features/attachments/components/AttachmentRow";
+import { AttachmentCard } from "@/features/attachments/components/AttachmentCard";
 import { FormFileList } from "@/features/attachments/components/FormFileList";
 import { FilledFieldsBanner } from "@/features/extraction/components/FilledFieldsBanner";
 import { FirearmFindings } from "@/features/extraction/components/FirearmFindings";
@@ -50,7 +50,7 @@ export function DocumentFormScreen({
         <Banner icon="autorenew" message={t("documents.renewHint")} />
       )}
       {savedAttachments.map((attachment) => (
-        <AttachmentRow
+        <AttachmentCard
           key={attachment.id}
           file={attachment}
           onRemove={() => state.removeSavedAttachment(attachment.id)}

@@ -1,3 +1,5 @@
+import { CancelledError, raceAbort } from "@/common/cancellation";
+import { readFile, writeFile } from "@/common/crypto/fileStreams";
 import { logFailure } from "@/common/logging";
 import type { FileStore } from "@/platform/fileStore";
 import type { TextRecognizer } from "@/platform/textRecognizer";
@@ -8,7 +10,6 @@ import { toPdfPages } from "../domain/layout/pdfPages";
 import { toRecognizedPage } from "../domain/layout/recognizedPage";
 import type { TextPage } from "../domain/layout/textPage";
 
-import { isCancellation, raceAbort } from "./cancellation";
 import { readPdfJpegs } from "./pdfImages";
 import { MAX_PAGE_COUNT, readPdfText } from "./pdfText";
 
@@ -46,23 +47,8 @@ export function createDocumentReader({
 }: Dependencies): DocumentReader {
   let temporaryFileCount = 0;
 
-  async function readBytes(uri: string): Promise<Uint8Array> {
-    const reader = fileStore.openReader(uri);
-    try {
-      return await reader.read(reader.sizeBytes);
-    } finally {
-      reader.close();
-    }
-  }
-
-  async function writeBytes(uri: string, bytes: Uint8Array): Promise<void> {
-    const writer = fileStore.openWriter(uri);
-    try {
-      await writer.write(bytes);
-    } finally {
-      writer.close();
-    }
-  }
+  const readBytes = (uri: string) =>
+    readFile(fileStore, uri, (source) => source.read(source.sizeBytes));
 
   async function recognizeImage(
     uri: string,
@@ -81,7 +67,7 @@ export function createDocumentReader({
     // Beside the decrypted PDF, so that whatever purges that after a crash purges this too.
     const uri = `${pdfUri}.scan-${++temporaryFileCount}.jpg`;
     try {
-      await writeBytes(uri, jpeg);
+      await writeFile(fileStore, uri, (sink) => sink.write(jpeg));
       return await recognizeImage(uri, signal);
     } finally {
       fileStore.remove(uri);
@@ -133,7 +119,8 @@ export function createDocumentReader({
           ? await readPdf(uri, controller.signal)
           : extractFields([await recognizeImage(uri, controller.signal)]);
       } catch (error) {
-        if (!isCancellation(error)) logFailure("Reading a document", error);
+        if (!(error instanceof CancelledError))
+          logFailure("readDocument", error);
         return null;
       } finally {
         clearTimeout(timeout);

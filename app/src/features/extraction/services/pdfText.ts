@@ -1,8 +1,9 @@
 import type { PDFPageProxy } from "pdfjs-dist/legacy/build/pdf.mjs";
 
+import { raceAbort, yieldToEventLoop } from "@/common/cancellation";
+
 import type { PdfTextItem } from "../domain/layout/pdfPages";
 
-import { raceAbort, yieldToEventLoop } from "./cancellation";
 import { withPdfDocument } from "./pdfjs";
 
 type TextContent = Awaited<ReturnType<PDFPageProxy["getTextContent"]>>;

@@ -1,8 +1,7 @@
 import type { PDFDocumentProxy } from "pdfjs-dist/legacy/build/pdf.mjs";
 
+import { raceAbort } from "@/common/cancellation";
 import { runInBackground } from "@/common/logging";
-
-import { raceAbort } from "./cancellation";
 
 type Pdfjs = typeof import("pdfjs-dist/legacy/build/pdf.mjs") &
   typeof import("pdfjs-dist/legacy/build/pdf.worker.mjs");
@@ -35,7 +34,7 @@ export async function withPdfDocument<Result>(
     return await read(await raceAbort(task.promise, signal));
   } finally {
     runInBackground(
-      "Closing a PDF",
+      "closePdf",
       task.destroy().finally(() => worker.destroy()),
     );
   }

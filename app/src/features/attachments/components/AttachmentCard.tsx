@@ -7,7 +7,7 @@ import { Icon } from "@/common/components/Icon";
 import { IconButton } from "@/common/components/IconButton";
 import { IconTile } from "@/common/components/IconTile";
 import { Text } from "@/common/components/Text";
-import { formatFileSize } from "@/common/i18n/formatters";
+import { formatByteCount } from "@/common/i18n/formatters";
 import { layout } from "@/common/theme/layout";
 
 import type { AttachmentFile } from "../domain/attachment";
@@ -19,10 +19,10 @@ interface Props {
   onRemove?: () => void;
 }
 
-export function AttachmentRow({ file, onOpen, onRemove }: Props): ReactNode {
+export function AttachmentCard({ file, onOpen, onRemove }: Props): ReactNode {
   const { t, i18n } = useTranslation();
   const styles = useAttachmentStyles();
-  const size = formatFileSize(i18n.language, file.sizeBytes);
+  const size = formatByteCount(i18n.language, file.sizeBytes);
   return (
     <Card onPress={onOpen} style={layout.row}>
       <IconTile icon={file.mime === "pdf" ? "file-pdf-box" : "image-outline"} />

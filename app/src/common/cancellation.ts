@@ -1,9 +1,10 @@
-class CancellationError extends Error {
-  override name = "CancellationError";
+export class CancelledError extends Error {
+  override name = "CancelledError";
 }
 
-export function isCancellation(error: unknown): boolean {
-  return error instanceof CancellationError;
+export function throwIfCancelled(signal: AbortSignal): void {
+  // React Native's AbortSignal has no throwIfAborted().
+  if (signal.aborted) throw new CancelledError("The signal was aborted");
 }
 
 /** Settles like `task`, or rejects as soon as `signal` aborts, for work that cannot be stopped. */
@@ -13,7 +14,7 @@ export async function raceAbort<Result>(
 ): Promise<Result> {
   let onAbort = (): void => undefined;
   const aborted = new Promise<never>((_resolve, reject) => {
-    onAbort = () => reject(new CancellationError("The signal was aborted"));
+    onAbort = () => reject(new CancelledError("The signal was aborted"));
   });
   if (signal.aborted) onAbort();
   signal.addEventListener("abort", onAbort);
