@@ -18,7 +18,9 @@ export function createBilling(): Billing {
   return {
     getPlans: fetchOffers,
     async purchase(planId) {
-      const offer = (await fetchOffers()).find((it) => it.planId === planId);
+      const offer = (await fetchOffers()).find(
+        (candidate) => candidate.planId === planId,
+      );
       if (!offer) throw new Error(`The store does not offer plan ${planId}`);
       const current = await fetchEntitlement();
       if (current?.planId === planId) {

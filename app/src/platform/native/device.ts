@@ -13,7 +13,7 @@ import { runInBackground } from "@/common/logging";
 
 import type { Device } from "../device";
 
-const HAPTIC_PLAYERS = {
+const HAPTIC_FEEDBACK_BY_KIND = {
   tap: () => Haptics.selectionAsync(),
   success: () =>
     Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
@@ -52,6 +52,7 @@ export function createDevice(): Device {
           preventScreenCaptureAsync(String(Date.now())),
     hideSplashScreen: () => SplashScreen.hide(),
     openSettings: () => Linking.openSettings(),
-    playHaptic: (kind) => runInBackground("playHaptic", HAPTIC_PLAYERS[kind]()),
+    playHaptic: (kind) =>
+      runInBackground("playHaptic", HAPTIC_FEEDBACK_BY_KIND[kind]()),
   };
 }

@@ -57,10 +57,9 @@ it("moves a file into a directory that did not exist", async () => {
   const destinationUri = fileStore.getUri("documents", "root/other/moved");
   await writeFile(uri, [1]);
   await fileStore.move(uri, destinationUri);
-  expect([uri, destinationUri].map((it) => fileStore.exists(it))).toEqual([
-    false,
-    true,
-  ]);
+  expect(
+    [uri, destinationUri].map((fileUri) => fileStore.exists(fileUri)),
+  ).toEqual([false, true]);
 });
 
 it("removes a directory tree", async () => {
