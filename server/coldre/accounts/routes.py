@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from flask import request
 from flask_jwt_extended import get_jwt, jwt_required
 from flask_smorest import Blueprint
 from sqlalchemy import delete
@@ -32,9 +33,14 @@ from coldre.extensions import db
 blueprint = Blueprint("accounts", __name__)
 
 
+def _get_request_email() -> str:
+    body = request.get_json(silent=True)
+    return str(body.get("email")) if isinstance(body, dict) else ""
+
+
 @blueprint.post("/auth/code")
 @limit_per_address
-@limit_codes_per_email
+@limit_codes_per_email(_get_request_email)
 @blueprint.doc(operationId="requestCode", security=[])
 @blueprint.arguments(CodeRequestSchema, as_kwargs=True)
 @blueprint.response(204)
@@ -45,7 +51,7 @@ def request_code(email: str, locale: str) -> None:
 
 @blueprint.post("/auth/verify")
 @limit_per_address
-@limit_attempts_per_email
+@limit_attempts_per_email(_get_request_email)
 @blueprint.doc(operationId="verifyCode", security=[])
 @blueprint.arguments(VerifyRequestSchema, as_kwargs=True)
 @blueprint.response(200, SignInSchema)

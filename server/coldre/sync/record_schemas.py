@@ -4,11 +4,14 @@ from typing import Any
 
 from marshmallow import fields, validate
 
+from coldre.clubs.limits import MAX_FIELD_LENGTH, MAX_SERIAL_LENGTH
+from coldre.clubs.models import FirearmType
 from coldre.media.files import MAX_MEDIA_BYTES, SHA256_PATTERN, FileType
 from coldre.schemas import ApiSchema, Instant
 
 UUID_PATTERN = r"^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$"
-FIREARM_TYPES = ("pistol", "revolver", "long")
+MAX_NOTES_LENGTH = 2000
+MAX_ATTACHMENT_NAME_LENGTH = 200
 DOCUMENT_KINDS = ("craf", "transit", "report", "cr", "carry", "authorization", "other")
 SOURCES = ("manual", "club")
 
@@ -48,12 +51,12 @@ class TombstoneSchema(RecordSchema):
 
 
 class FirearmSchema(RecordSchema):
-    type = _define_choice(FIREARM_TYPES)
-    make = _define_text(80)
-    model = _define_text(80)
-    calibre = _define_text(80)
-    serial = _define_text(40, min_length=1)
-    registration_no = _define_text(80)
+    type = _define_choice(tuple(map(str, FirearmType)))
+    make = _define_text(MAX_FIELD_LENGTH)
+    model = _define_text(MAX_FIELD_LENGTH)
+    calibre = _define_text(MAX_FIELD_LENGTH)
+    serial = _define_text(MAX_SERIAL_LENGTH, min_length=1)
+    registration_no = _define_text(MAX_FIELD_LENGTH)
     source = _define_choice(SOURCES)
     entity_id = define_id(allow_none=True)
     created_at = Instant(required=True)
@@ -62,10 +65,10 @@ class FirearmSchema(RecordSchema):
 class DocumentSchema(RecordSchema):
     firearm_id = define_id(allow_none=True)
     kind = _define_choice(DOCUMENT_KINDS)
-    number = _define_text(80)
+    number = _define_text(MAX_FIELD_LENGTH)
     issue_date = fields.Date(required=True, allow_none=True)
     expiry_date = fields.Date(required=True, allow_none=True)
-    notes = _define_text(2000)
+    notes = _define_text(MAX_NOTES_LENGTH)
     source = _define_choice(SOURCES)
     entity_id = define_id(allow_none=True)
     archived = fields.Boolean(required=True)
@@ -73,7 +76,7 @@ class DocumentSchema(RecordSchema):
 
 class AttachmentSchema(RecordSchema):
     document_id = define_id()
-    name = _define_text(200)
+    name = _define_text(MAX_ATTACHMENT_NAME_LENGTH)
     mime = fields.Enum(FileType, by_value=fields.String, required=True)
     size_bytes = fields.Integer(
         required=True, strict=True, validate=validate.Range(0, MAX_MEDIA_BYTES)
