@@ -8,7 +8,7 @@ from flask_babel import gettext as _
 from flask_wtf.csrf import CSRFError
 from werkzeug.exceptions import HTTPException, RequestEntityTooLarge, ServiceUnavailable
 
-from coldre.console.spreadsheet.table import describe_size_limit
+from coldre.console.spreadsheet.reader import describe_size_limit
 
 logger = structlog.get_logger()
 

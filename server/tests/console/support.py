@@ -1,3 +1,5 @@
+from io import BytesIO
+
 from bs4 import BeautifulSoup
 
 HEADER = "Name;Email;CR number;CR expiry date;Type;Make;Model;Calibre;Serial number"
@@ -6,6 +8,12 @@ ANA_ROW = "Ana Conceição;ana@example.com;000123;31/01/2090;Pistol;Taurus;G3;9x
 
 def build_csv(*rows):
     return "\n".join([HEADER, *rows]).encode()
+
+
+def save_workbook(workbook):
+    content = BytesIO()
+    workbook.save(content)
+    return content.getvalue()
 
 
 def parse_html(response):

@@ -7,7 +7,14 @@ from sqlalchemy.exc import OperationalError
 
 from coldre.clubs.limits import MAX_FIREARMS_PER_MEMBER
 from coldre.extensions import db
-from tests.console.support import ANA_ROW, add_member, build_csv, list_member_names, select_texts
+from tests.console.support import (
+    ANA_ROW,
+    add_member,
+    build_csv,
+    list_member_names,
+    save_workbook,
+    select_texts,
+)
 
 FULL_ROW = "Ana;ana@example.com;Ativo;04/03/2021;01;01/02/2024;01/02/2027;Pistola;A;B;.38;007;09"
 
@@ -34,6 +41,17 @@ def test_preview_names_the_ignored_columns(staff):
     preview = staff.preview_import(b"Name;Email;Phone\nAna;ana@example.com;1")
 
     assert select_texts(preview, ".alert") == ["Columns that will not be imported: Phone."]
+
+
+def test_preview_names_a_sheet_without_the_required_headers(staff):
+    workbook = openpyxl.Workbook()
+    workbook.active.append(["Name", "Email"])
+    workbook.active.append(["Ana", "ana@example.com"])
+    workbook.create_sheet("Armas").append(["Email", "Type", "Serial number"])
+
+    [alert] = select_texts(staff.preview_import(save_workbook(workbook)), ".alert")
+
+    assert alert.endswith("lack a Name and an Email column: Armas.")
 
 
 def test_same_file_again_has_nothing_to_import(staff):
@@ -191,10 +209,8 @@ def test_filled_csv_template_imports_every_column(staff, get_feed, language):
 def test_filled_xlsx_template_keeps_leading_zeros(staff, get_feed):
     workbook = openpyxl.load_workbook(BytesIO(staff.visit("/import/template.xlsx").data))
     workbook.active.append(FULL_ROW.split(";"))
-    content = BytesIO()
-    workbook.save(content)
 
-    staff.import_file(content.getvalue())
+    staff.import_file(save_workbook(workbook))
 
     assert workbook.active.column_dimensions["L"].number_format == "@"
     assert get_feed()["firearms"][0]["serial"] == "007"

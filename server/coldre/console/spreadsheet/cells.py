@@ -26,6 +26,17 @@ _MONTH_NUMBERS = {
     for names in (get_month_names("abbreviated", locale=locale), get_month_names(locale=locale))
     for number, name in names.items()
 }
+_DAY = r"(?:0?[1-9]|[12]\d|3[01])"
+_MONTH = r"(?:0[1-9]|1[0-2])"
+_MONTH_NAME = rf"(?:{'|'.join(_MONTH_NUMBERS)})\.?"
+# Excel converts 30-06 and 12/70 to dates, and saves them in one of these formats.
+_CONVERTED_DATE = re.compile(
+    rf"\d{{4}}-{_MONTH}-{_DAY}"
+    rf"|{_DAY}/{_DAY}/\d{{4}}"
+    rf"|{_DAY}[/-]{_MONTH_NAME}(?:[/-]\d{{2,4}})?"
+    rf"|{_MONTH_NAME}[/-]\d\d",
+    re.IGNORECASE,
+)
 _SCIENTIFIC_NOTATION = re.compile(r"\d(?:[.,]\d+)?E\+\d+", re.IGNORECASE)
 _DECIMAL_FRACTION = re.compile(r"0[.,]\d+")
 _FORMULA_ERROR = re.compile(r"#(?:N/[AD]|[A-ZÚ/0]+[!?]|#+)")
@@ -70,6 +81,10 @@ def parse_identifier(text: str, max_length: int = limits.MAX_FIELD_LENGTH) -> st
         raise CellError(
             _("The spreadsheet shortened this number. Format the column as Text and retype it.")
         )
+    if _CONVERTED_DATE.fullmatch(text):
+        raise CellError(
+            _("The spreadsheet turned this into a date. Format the column as Text and retype it.")
+        )
     return parse_text(text, max_length)
 
 
@@ -83,7 +98,7 @@ def parse_calibre(text: str) -> str:
     # Excel stores both .38 and .380, which are different calibres, as 0.38.
     if _DECIMAL_FRACTION.fullmatch(text):
         raise CellError(_("The spreadsheet read this calibre as a number. Write it like .380 ACP."))
-    return parse_text(text)
+    return parse_identifier(text)
 
 
 def parse_date(text: str) -> date:

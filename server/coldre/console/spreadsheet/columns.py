@@ -15,7 +15,7 @@ class Column:
     field: str
     parse: Callable[[str], object]
     headers: str
-    """Accepted headers, separated by commas, in the form that `normalize_header` returns."""
+    """Accepted headers, separated by commas, folded and without spaces or filler words."""
 
 
 _MEMBER, _LICENCE, _FIREARM = RecordType.MEMBER, RecordType.LICENCE, RecordType.FIREARM
@@ -65,7 +65,7 @@ COLUMNS = (
         "tipo,tipoarma,especie,especiearma,type,firearmtype",
     ),
     Column(_FIREARM, "make", cells.parse_text, "marca,fabricante,make,manufacturer"),
-    Column(_FIREARM, "model", cells.parse_text, "modelo,model"),
+    Column(_FIREARM, "model", cells.parse_identifier, "modelo,model"),
     Column(_FIREARM, "calibre", cells.parse_calibre, "calibre,caliber,cal"),
     Column(_FIREARM, "serial", cells.parse_serial, "serie,seriearma,serial"),
     Column(
@@ -77,17 +77,18 @@ COLUMNS = (
 )
 
 _COLUMNS_BY_HEADER = {header: column for column in COLUMNS for header in column.headers.split(",")}
-_FILLER_WORDS = frozenset(
-    ("de", "do", "da", "of", "n", "o", "no", "nr", "num", "numero", "number", "data", "date")
+_DATE_WORDS = frozenset(("data", "date"))
+_FILLER_WORDS = _DATE_WORDS.union(
+    ("de", "do", "da", "of", "n", "o", "no", "nr", "num", "numero", "number")
 )
 _CAMEL_CASE_BOUNDARY = re.compile(r"(?<=[a-z])(?=[A-Z])")
 
 
-def normalize_header(header: str) -> str:
-    """Reduce "Nº de Série", "NUMERO_SERIE" and "série" to "serie"."""
-    words = re.findall(r"[a-z0-9]+", fold_text(_CAMEL_CASE_BOUNDARY.sub(" ", header)))
-    return "".join(word for word in words if word not in _FILLER_WORDS)
-
-
 def find_column(header: str) -> Column | None:
-    return _COLUMNS_BY_HEADER.get(normalize_header(header))
+    """Match "Nº de Série", "NUMERO_SERIE" and "série" to the column with the header "serie"."""
+    words = re.findall(r"[a-z0-9]+", fold_text(_CAMEL_CASE_BOUNDARY.sub(" ", header)))
+    column = _COLUMNS_BY_HEADER.get("".join(word for word in words if word not in _FILLER_WORDS))
+    # "Data do CR" reduces to "cr", but does not hold the CR number.
+    if column and column.parse is not cells.parse_date and _DATE_WORDS.intersection(words):
+        return None
+    return column

@@ -24,6 +24,7 @@ from coldre.extensions import db
 class ImportPlan:
     row_count: int
     ignored_headers: list[str]
+    ignored_sheets: list[str]
     errors: list[RowError]
     changes: list[Change] = field(default_factory=list)
 
@@ -50,7 +51,7 @@ def plan_import(entity_id: UUID, table: Table) -> ImportPlan:
     if not table.rows:
         raise SpreadsheetError(_("The file has a header but no members."))
     roster = parse_roster(table)
-    plan = ImportPlan(len(table.rows), table.ignored_headers, roster.errors)
+    plan = ImportPlan(len(table.rows), table.ignored_headers, table.ignored_sheets, roster.errors)
     stored_members = _load_members(entity_id)
     today = get_today()
     for email, records in roster.members.items():

@@ -6,6 +6,7 @@ from flask_babel import gettext as _
 
 from coldre.clubs.models import RecordType
 from coldre.clubs.text import normalize_serial
+from coldre.console.spreadsheet.columns import Column
 from coldre.console.spreadsheet.errors import CellError, RowError
 from coldre.console.spreadsheet.table import Table
 
@@ -51,15 +52,21 @@ def _parse_row(
     for index, text in enumerate(cells):
         if not text:
             continue
-        if index >= table.column_count:
+        if index not in table.header_indexes:
             message = _("This value has no header. Check the row for an extra separator.")
             return {}, [RowError(row_number, None, text, message)]
         if column := table.columns.get(index):
             try:
-                values.setdefault(column.record_type, {})[column.field] = column.parse(text)
+                values.setdefault(column.record_type, {})[column.field] = _parse_cell(column, text)
             except CellError as error:
                 errors.append(RowError(row_number, column.field, text, str(error)))
     return values, errors
+
+
+def _parse_cell(column: Column, text: str) -> object:
+    if text.startswith("="):
+        raise CellError(_("The cell holds a formula without a result. Type the value instead."))
+    return column.parse(text)
 
 
 def _merge_row(

@@ -1,10 +1,8 @@
-"""Finds the roster's header and rows in an uploaded CSV or XLSX file."""
+"""Finds the roster's header and rows among the rows of one sheet."""
 
-import csv
-import io
 from collections.abc import Iterator
-from dataclasses import dataclass
-from itertools import islice, product
+from dataclasses import dataclass, field
+from itertools import islice
 
 from flask_babel import format_number
 from flask_babel import gettext as _
@@ -12,16 +10,11 @@ from flask_babel import gettext as _
 from coldre.clubs.text import clean_line
 from coldre.console.spreadsheet.columns import Column, find_column
 from coldre.console.spreadsheet.errors import SpreadsheetError
-from coldre.console.spreadsheet.workbook import MAX_COLUMN_COUNT, WORKBOOK_ERRORS, read_sheets
+from coldre.console.spreadsheet.workbook import MAX_COLUMN_COUNT
 
-MAX_FILE_MEGABYTES = 5
-MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024
 MAX_ROW_COUNT = 20_000
 MAX_HEADER_ROW_NUMBER = 20
 
-_ZIP_SIGNATURE = b"PK\x03\x04"
-_OLE_SIGNATURE = b"\xd0\xcf\x11\xe0"
-_DELIMITERS = ";,\t|"
 _REQUIRED_FIELDS = frozenset(("name", "email"))
 _BLANK_MARKERS = frozenset(("-", "--", "\u2013", "\u2014", "n/a", "n/d", "null"))
 
@@ -33,101 +26,26 @@ class Table:
     columns: dict[int, Column]
     """The recognized columns, by cell index."""
     ignored_headers: list[str]
-    column_count: int
+    header_indexes: frozenset[int]
+    """The indexes of the non-blank headers."""
     rows: list[tuple[int, list[str]]]
     """The non-blank rows below the header, each with its number in the file."""
+    ignored_sheets: list[str] = field(default_factory=list)
+    """The titles of the workbook's other non-empty sheets."""
 
 
-def read_table(content: bytes) -> Table:
-    """Raise SpreadsheetError if `content` is unreadable, over a limit or has no roster."""
-    if len(content) > MAX_FILE_BYTES:
-        raise SpreadsheetError(describe_size_limit())
-    if content.startswith(_OLE_SIGNATURE):
-        raise SpreadsheetError(
-            _("This is an old XLS file or has a password. Save it as XLSX, without a password.")
-        )
-    if content.startswith(_ZIP_SIGNATURE):
-        return _read_xlsx(content)
-    return _read_csv(content)
-
-
-def describe_size_limit() -> str:
-    return _("The file is larger than %(size)d MB. Split it in two.", size=MAX_FILE_MEGABYTES)
-
-
-def _read_xlsx(content: bytes) -> Table:
-    try:
-        tables = [table for rows in read_sheets(content) if (table := _find_table(rows))]
-    except SpreadsheetError:
-        raise
-    except WORKBOOK_ERRORS as error:
-        raise SpreadsheetError(
-            _("The file is damaged or is not an XLSX workbook. Save it again as XLSX.")
-        ) from error
-    if len(tables) > 1:
-        raise SpreadsheetError(_("Several sheets list members. Upload one sheet at a time."))
-    if not tables:
-        raise _create_header_error()
-    return tables[0]
-
-
-def _read_csv(content: bytes) -> Table:
-    try:
-        text = content.decode("utf-8-sig")
-    except UnicodeDecodeError as error:
-        raise SpreadsheetError(
-            _("The file is not UTF-8 text. In Excel, choose Save As, then CSV UTF-8 or XLSX.")
-        ) from error
-    reader = csv.reader(
-        io.StringIO(text, newline=""),
-        delimiter=_find_delimiter(text),
-        skipinitialspace=True,
-        # Otherwise an unclosed quote silently absorbs all the rows after it.
-        strict=True,
-    )
-    try:
-        table = _find_table(reader)
-    except csv.Error as error:
-        raise SpreadsheetError(
-            _(
-                "A quote is misplaced or left open on or before line %(number)d.",
-                number=reader.line_num,
-            )
-        ) from error
-    if table is None:
-        raise _create_header_error()
-    return table
-
-
-def _find_delimiter(text: str) -> str:
-    """Return the delimiter that splits one of the first lines into a roster's header."""
-    lines = islice(io.StringIO(text, newline=""), MAX_HEADER_ROW_NUMBER)
-    for line, delimiter in product(lines, _DELIMITERS):
-        if _match_header(line.split(delimiter)):
-            return delimiter
-    raise _create_header_error()
-
-
-def _create_header_error() -> SpreadsheetError:
-    return SpreadsheetError(
-        _(
-            "No header with a Name and an Email column was found in the first %(count)d rows.",
-            count=MAX_HEADER_ROW_NUMBER,
-        )
-    )
-
-
-def _find_table(raw_rows: Iterator[list[str]]) -> Table | None:
+def find_table(raw_rows: Iterator[list[str]]) -> Table | None:
     rows = enumerate(([_clean_cell(cell) for cell in row] for row in raw_rows), start=1)
     for _row_number, headers in islice(rows, MAX_HEADER_ROW_NUMBER):
-        if columns := _match_header(headers):
+        if columns := match_header(headers):
             _reject_duplicate_columns(headers, columns)
             ignored = [text for index, text in enumerate(headers) if text and index not in columns]
-            return Table(columns, ignored, len(headers), _collect_rows(rows, headers))
+            header_indexes = frozenset(index for index, text in enumerate(headers) if text)
+            return Table(columns, ignored, header_indexes, _collect_rows(rows, headers))
     return None
 
 
-def _match_header(cells: list[str]) -> dict[int, Column] | None:
+def match_header(cells: list[str]) -> dict[int, Column] | None:
     columns = {
         index: column
         for index, text in enumerate(cells[:MAX_COLUMN_COUNT])

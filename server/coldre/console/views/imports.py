@@ -14,7 +14,8 @@ from coldre.console.access import build_redis_key, get_entity, save_changes
 from coldre.console.fields import ConsoleForm
 from coldre.console.spreadsheet.errors import SpreadsheetError
 from coldre.console.spreadsheet.plan import ImportPlan, plan_import
-from coldre.console.spreadsheet.table import MAX_FILE_MEGABYTES, MAX_ROW_COUNT, read_table
+from coldre.console.spreadsheet.reader import MAX_FILE_MEGABYTES, read_table
+from coldre.console.spreadsheet.table import MAX_ROW_COUNT
 from coldre.console.spreadsheet.template import build_csv_template, build_xlsx_template
 from coldre.extensions import get_redis
 

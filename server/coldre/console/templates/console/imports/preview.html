@@ -31,6 +31,9 @@
 {% if plan.errors %}
 {{ ui.alert(ngettext("Correct %(num)d problem in the spreadsheet, then upload it again.", "Correct %(num)d problems in the spreadsheet, then upload it again.", plan.errors|length), "expired") }}
 {% endif %}
+{% if plan.ignored_sheets %}
+{{ ui.alert(_("Sheets that will not be imported, because they are hidden or lack a Name and an Email column: %(titles)s.", titles=plan.ignored_sheets|join(", ")|truncate(400)), "expiring") }}
+{% endif %}
 {% if plan.ignored_headers %}
 {{ ui.alert(_("Columns that will not be imported: %(headers)s.", headers=plan.ignored_headers|join(", ")|truncate(400)), "expiring") }}
 {% endif %}
