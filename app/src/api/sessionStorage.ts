@@ -24,23 +24,24 @@ export interface SessionStorage {
 export function createSessionStorage(secureStore: SecureStore): SessionStorage {
   const mutex = new Mutex();
 
-  async function read(): Promise<Session | null> {
+  async function readSession(): Promise<Session | null> {
     const json = await secureStore.get("session");
     return json ? (JSON.parse(json) as Session) : null;
   }
 
-  const write = (session: Session | null) =>
+  const writeSession = (session: Session | null) =>
     session
       ? secureStore.set("session", JSON.stringify(session))
       : secureStore.remove("session");
 
   return {
-    get: () => mutex.runExclusive(read),
-    set: (session) => mutex.runExclusive(() => write(session)),
+    get: () => mutex.runExclusive(readSession),
+    set: (session) => mutex.runExclusive(() => writeSession(session)),
     replace: (previous, next) =>
       mutex.runExclusive(async () => {
-        const stored = await read();
-        if (stored?.refreshToken === previous.refreshToken) await write(next);
+        const stored = await readSession();
+        if (stored?.refreshToken === previous.refreshToken)
+          await writeSession(next);
       }),
   };
 }

@@ -94,6 +94,49 @@ describe("an attachment", () => {
   });
 });
 
+describe("an attachment added to a document that another phone deletes later", () => {
+  async function createOrphan() {
+    const [first, second] = await createPhonePair();
+    const documentId = await first.addDocument({ pdf: PDF });
+    // The second phone deletes the document without having seen its attachment.
+    second.services.repository.documents.upsert([
+      first.getDocument(documentId),
+    ]);
+    const backup = await first.exportBackup();
+    await second.deleteDocument(documentId);
+    await second.sync();
+    return { first, second, documentId, backup };
+  }
+
+  it("is deleted on both phones, with its file", async () => {
+    const { first, second } = await createOrphan();
+
+    await syncInOrder(first, second);
+
+    expect(first.records.attachments).toEqual([]);
+    expect(second.records.attachments).toEqual([]);
+    expect(listFiles(first.platform, "documents")).toEqual([]);
+  });
+
+  it("survives when the document is restored before that deletion gets through", async () => {
+    const { first, second, documentId, backup } = await createOrphan();
+    const stopDropping = first.network.intercept(
+      "POST /sync",
+      async (forward, body) =>
+        body.includes('"deleted":true') ? null : forward(),
+    );
+    expect(await first.services.sync.syncNow()).toBe("unreachable");
+    stopDropping();
+
+    await second.restoreBackup(backup);
+    await syncInOrder(second, first, second);
+
+    expect(await first.hashFile(first.getAttachmentOf(documentId))).toBe(
+      SHA256,
+    );
+  });
+});
+
 describe("a download", () => {
   it("is discarded when its hash differs", async () => {
     const { second, documentId } = await createPairWithUpload();

@@ -203,6 +203,15 @@ describe("a purchase", () => {
     expect(await phone.services.sync.syncNow()).toBe("purchaseInUse");
   });
 
+  it("that recovers under the same token is verified again", async () => {
+    const phone = await TestPhone.createPremium();
+    await postToServer("/dev/expire-purchases", { email: phone.email });
+
+    expect(await phone.services.sync.syncNow()).toBe("planRequired");
+    expect(await phone.services.sync.syncNow()).toBeNull();
+    expect(phone.network.countRequests("POST /billing/purchases")).toBe(2);
+  });
+
   it("that lapses returns the phone to the free plan and deletes nothing", async () => {
     const [, second] = await createPhonePair();
     await second.addFirearm();

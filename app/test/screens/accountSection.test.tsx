@@ -1,5 +1,6 @@
 import { cleanup, screen, waitFor } from "@testing-library/react-native";
 
+import { listFiles } from "../support/phone";
 import { respondWith } from "../support/server/NetworkProxy";
 import { openPhone, openSettings } from "../support/server/onlineApp";
 import {
@@ -143,6 +144,20 @@ describe("an attachment's row", () => {
       expect(phone.getAttachmentOf(documentId).remoteKey).not.toBeNull(),
     );
     expect(screen.queryByText(/Too large|Upload/)).toBeNull();
+  });
+
+  test("opens a file that was damaged on the phone by downloading it again", async () => {
+    const phone = await TestPhone.createPremium();
+    await phone.addDocument({ pdf: createPdf("damaged") });
+    await phone.sync();
+    for (const uri of listFiles(phone.platform, "documents"))
+      phone.platform.fileStore.writeFile(uri, new Uint8Array(64));
+    await openDocument(phone);
+
+    await press(/permit\.pdf/);
+
+    expect(await screen.findByTestId("pdf-view")).toBeOnTheScreen();
+    expect(phone.network.countRequests("GET /media")).toBe(1);
   });
 
   test("says when the other phone has not uploaded the file", async () => {

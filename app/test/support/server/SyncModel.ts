@@ -30,6 +30,7 @@ export class SyncModel {
   /** The last write to each record that the rules say must be stored. */
   readonly expectedContents = new Map<string, string>();
   private readonly histories = new Map<string, SyncedRecord[]>();
+  private readonly undoneDeletionTimes = new Map<string, string>();
   private readonly receivedChangeIds = new Set<string>();
   private readonly unsentWrites = new Map<object, Map<string, Write>>();
 
@@ -57,6 +58,8 @@ export class SyncModel {
       if (write?.record.updatedAt === updatedAt && (change.restored || !write.isRestored)) writes.delete(id);
 
       if (!this.isWinner(change, response.lastSyncAt)) continue;
+      const previous = this.getHistory(id).at(-1);
+      if (change.restored && previous?.deleted) this.undoneDeletionTimes.set(id, previous.updatedAt);
       this.expectedContents.set(id, getContent(change.record));
       // The server chooses the clamped time.
       const stored = returned.find((record) => record.id === id) ?? change.record;
@@ -81,7 +84,13 @@ export class SyncModel {
     if (!stored) return true;
     const isNewer = record.updatedAt > stored.updatedAt;
     if (restored) return stored.deleted || (isNewer && record.updatedAt <= serverTime);
-    return isNewer;
+    return isNewer && !this.isUndoneDeletion(record, stored);
+  }
+
+  /** A tombstone with the exact time of the one that a restore undid counts as that same deletion. */
+  private isUndoneDeletion(record: SyncedRecord, stored: SyncedRecord): boolean {
+    const isNextMillisecond = Date.parse(record.updatedAt) === Date.parse(stored.updatedAt) + 1;
+    return record.deleted && !isNextMillisecond && record.updatedAt === this.undoneDeletionTimes.get(record.id);
   }
 
   private getHistory(id: string): SyncedRecord[] {

@@ -8,7 +8,8 @@ import { Banner } from "@/common/components/Banner";
 import { Button } from "@/common/components/Button";
 import { ChoiceRow } from "@/common/components/ListRow";
 
-import type { AccountSwitch, SwitchChoice } from "../services/accountService";
+import type { AccountSwitch } from "../services/accountService";
+import type { SwitchChoice } from "../services/ownerChange";
 
 import { StepHeading } from "./StepHeading";
 

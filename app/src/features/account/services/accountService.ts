@@ -8,18 +8,11 @@ import type { Schemas } from "@/api/types";
 import type { Language } from "@/common/i18n/createI18n";
 import { runInBackground } from "@/common/logging";
 import { createPrivateValue } from "@/database/privateValue";
-import type { RecordRepository } from "@/database/recordRepository";
-import { countRecords, createRecordSet } from "@/database/records";
-import type { RecordWriter } from "@/database/recordWriter";
 import type { PlanService } from "@/features/plans/services/planService";
-import { getRecordKey } from "@/features/sync/domain/change";
-import { filterRecords } from "@/features/sync/domain/recordSets";
-import type { ChangeQueue } from "@/features/sync/services/changeQueue";
-import { pruneQueue } from "@/features/sync/services/pruneQueue";
 import type { Database } from "@/platform/databaseDriver";
 import type { Unsubscribe } from "@/platform/subscription";
 
-import { selectTransferableRecords } from "../domain/recordTransfer";
+import type { OwnerChange, SwitchChoice } from "./ownerChange";
 
 /** The user whose records the phone holds. It outlasts the session. */
 const ownerSchema = z.object({
@@ -36,8 +29,6 @@ interface AccountState {
 
 /** Throws NoSessionError once the session in which it was created has ended, or the services have stopped. */
 export type SessionGuard = () => void;
-
-export type SwitchChoice = "add" | "replace";
 
 /** A verified sign-in that waits for the user to decide about another account's records. */
 export interface AccountSwitch {
@@ -65,11 +56,9 @@ export interface AccountService {
 
 interface Dependencies {
   api: ApiClient;
-  changeQueue: ChangeQueue;
   database: Database;
   plans: PlanService;
-  recordWriter: RecordWriter;
-  repository: RecordRepository;
+  ownerChange: OwnerChange;
 }
 
 const getAccountState = (owner: Owner | null): AccountState => ({
@@ -79,11 +68,9 @@ const getAccountState = (owner: Owner | null): AccountState => ({
 
 export function createAccountService({
   api,
-  changeQueue,
   database,
+  ownerChange,
   plans,
-  recordWriter,
-  repository,
 }: Dependencies): AccountService {
   const owner = createPrivateValue(database, "accountOwner", ownerSchema);
   const store = createStore(() => getAccountState(owner.get()));
@@ -126,34 +113,10 @@ export function createAccountService({
 
   async function switchOwner(session: Session, choice: SwitchChoice) {
     plans.setServerGrant(null);
-    await recordWriter.runExclusive(async (committer) => {
-      // Without a cursor, the next sync sends every record that is kept.
-      await changeQueue.removeCursor();
-      committer.replaceAll(
-        choice === "add"
-          ? selectTransferableRecords(repository.listLive())
-          : createRecordSet({}),
-      );
-      setOwner(session.user, "signedOut");
-      await pruneQueue({ changeQueue, repository });
-    });
-    await startSession(session);
-  }
-
-  async function countUnsynced(): Promise<number> {
-    const records = repository.listLive();
-    if ((await changeQueue.getCursor()) === null) return countRecords(records);
-    const unsyncedKeys = new Set((await changeQueue.list()).map(getRecordKey));
-    for (const { id, localPath, remoteKey } of records.attachments) {
-      if (localPath && !remoteKey) {
-        unsyncedKeys.add(getRecordKey({ type: "attachments", id }));
-      }
-    }
-    return countRecords(
-      filterRecords(records, (_record, reference) =>
-        unsyncedKeys.has(getRecordKey(reference)),
-      ),
+    await ownerChange.applyChoice(choice, () =>
+      setOwner(session.user, "signedOut"),
     );
+    await startSession(session);
   }
 
   async function signIn(session: Session): Promise<AccountSwitch | null> {
@@ -164,14 +127,14 @@ export function createAccountService({
       await startSession(session);
       return null;
     }
-    if (countRecords(repository.listLive()) === 0) {
+    if (!ownerChange.hasRecords()) {
       await switchOwner(session, "replace");
       return null;
     }
     return {
       previousEmail,
       email,
-      unsyncedCount: await countUnsynced(),
+      unsyncedCount: await ownerChange.countUnsynced(),
       complete: (choice) => switchOwner(session, choice),
       cancel() {
         if (store.getState().user !== session.user) revokeSession(session);
@@ -214,7 +177,7 @@ export function createAccountService({
     async deleteAccount() {
       await api.request({ method: "DELETE", url: "/me" });
       await forgetSession();
-      await recordWriter.runExclusive(() => changeQueue.removeCursor());
+      await ownerChange.markAllUnsynced();
     },
     createSessionGuard() {
       const { user } = store.getState();

@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 
 import { useServices } from "@/app/ServicesContext";
+import { DamagedFileError } from "@/common/crypto/byteStream";
 import { logFailure, runInBackground } from "@/common/logging";
 import { DiskFullError } from "@/platform/fileStore";
 
@@ -13,11 +14,15 @@ export function useDecryptedCopy(
   localPath: string | null,
   fileName: string,
 ): CopyState {
-  const { attachmentStore } = useServices();
-  const [state, setState] = useState<CopyState>({ status: "loading" });
+  const { attachmentStore, mediaTransfer } = useServices();
+  const [result, setResult] = useState<{
+    localPath: string;
+    state: CopyState;
+  }>();
 
   useEffect(() => {
     if (!localPath) return;
+    const setState = (state: CopyState) => setResult({ localPath, state });
     const pendingCopy = attachmentStore.openCopy(localPath, fileName).then(
       (copy) => {
         setState({ status: "ready", uri: copy.uri });
@@ -28,6 +33,8 @@ export function useDecryptedCopy(
         setState({
           status: error instanceof DiskFullError ? "diskFull" : "damaged",
         });
+        if (error instanceof DamagedFileError)
+          void mediaTransfer.replaceDamagedFile(localPath);
       },
     );
     return () =>
@@ -35,7 +42,8 @@ export function useDecryptedCopy(
         "disposeCopy",
         pendingCopy.then((copy) => copy?.dispose()),
       );
-  }, [attachmentStore, localPath, fileName]);
+  }, [attachmentStore, mediaTransfer, localPath, fileName]);
 
-  return localPath ? state : { status: "notDownloaded" };
+  if (!localPath) return { status: "notDownloaded" };
+  return result?.localPath === localPath ? result.state : { status: "loading" };
 }

@@ -1,8 +1,8 @@
 import { QueryClient, type UseQueryOptions } from "@tanstack/react-query";
-import { Mutex } from "async-mutex";
 
 import type { ApiClient } from "@/api/apiClient";
 import { NoSessionError } from "@/api/apiError";
+import { coalesceRuns } from "@/common/coalesceRuns";
 import type { Clock } from "@/platform/clock";
 import type { Database } from "@/platform/databaseDriver";
 
@@ -41,8 +41,6 @@ export function createFeedService({
     // React Query's own connectivity detection listens to browser events.
     defaultOptions: { queries: { networkMode: "always", gcTime: Infinity } },
   });
-  const mutex = new Mutex();
-  let queuedRefresh: Promise<Feed> | null = null;
 
   async function loadFeed(userId: string | null): Promise<CachedFeed> {
     const previous = queryClient.getQueryData<CachedFeed>(["feed", userId]);
@@ -73,12 +71,9 @@ export function createFeedService({
       ...getFetchOptions(userId),
       enabled: false,
     }),
-    // A request in flight can predate the change that prompted this call, so callers share the next one.
-    refresh: () =>
-      (queuedRefresh ??= mutex.runExclusive(async () => {
-        queuedRefresh = null;
-        return (await queryClient.query(getFetchOptions(getUserId()))).feed;
-      })),
+    refresh: coalesceRuns(
+      async () => (await queryClient.query(getFetchOptions(getUserId()))).feed,
+    ),
     clear() {
       cache.clear();
       queryClient.clear();

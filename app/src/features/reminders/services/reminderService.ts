@@ -1,7 +1,7 @@
-import { Mutex } from "async-mutex";
 import type { i18n as I18n } from "i18next";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { coalesceRuns } from "@/common/coalesceRuns";
 import {
   addDays,
   toCalendarDate,
@@ -58,8 +58,6 @@ export function createReminderService({
     permission: null as NotificationPermission | null,
     hasFailed: false,
   }));
-  const mutex = new Mutex();
-  let isReconcileQueued = false;
   let hasRequestedPermission = false;
   let areAlarmsArmed = notifications.survivesForceStop;
 
@@ -136,20 +134,15 @@ export function createReminderService({
     areAlarmsArmed = true;
   }
 
-  function reconcile(): Promise<void> {
-    if (isReconcileQueued) return mutex.waitForUnlock();
-    isReconcileQueued = true;
-    return mutex.runExclusive(async () => {
-      isReconcileQueued = false;
-      try {
-        await applySchedule();
-        store.setState({ hasFailed: false });
-      } catch (error) {
-        logFailure("applySchedule", error);
-        store.setState({ hasFailed: true });
-      }
-    });
-  }
+  const reconcile = coalesceRuns(async () => {
+    try {
+      await applySchedule();
+      store.setState({ hasFailed: false });
+    } catch (error) {
+      logFailure("applySchedule", error);
+      store.setState({ hasFailed: true });
+    }
+  });
 
   return {
     store,

@@ -6,6 +6,7 @@ import {
   createAccountService,
   type AccountService,
 } from "@/features/account/services/accountService";
+import { createOwnerChange } from "@/features/account/services/ownerChange";
 import type { AttachmentStore } from "@/features/attachments/services/attachmentStore";
 import type { PlanService } from "@/features/plans/services/planService";
 import type { Database } from "@/platform/databaseDriver";
@@ -46,12 +47,16 @@ interface Dependencies {
 
 /** The services that talk to the server. None of them does without an account. */
 export function createOnlineServices(local: Dependencies): OnlineServices {
-  const { apiUrl, device, secureStore } = local.platform;
+  const { apiUrl, cryptography, device, secureStore } = local.platform;
   const api = createApiClient({ apiUrl, secureStore });
-  const account = createAccountService({ ...local, api });
+  const account = createAccountService({
+    ...local,
+    api,
+    ownerChange: createOwnerChange(local),
+  });
   const dependencies = { ...local, api, account };
 
-  const engine = createSyncEngine(dependencies);
+  const engine = createSyncEngine({ ...dependencies, cryptography });
   const verifyPlan = createPlanVerifier(dependencies);
   const mediaClient = createMediaClient(dependencies);
   const services = {

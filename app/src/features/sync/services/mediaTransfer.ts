@@ -43,6 +43,8 @@ export interface MediaTransfer {
   /** The user's retry, which also applies to a file that is too large. */
   retryFile(sha256: string): Promise<void>;
   downloadMissing(): Promise<void>;
+  /** Drops a stored file that does not decrypt and downloads it again, if the account has it. */
+  replaceDamagedFile(localPath: string): Promise<void>;
   /** Whether `retryFailed` has anything to do. */
   hasFailedFiles(): boolean;
 }
@@ -194,6 +196,20 @@ export function createMediaTransfer({
       logFailure("transferFiles", error),
     );
 
+  async function replaceDamagedFile(localPath: string): Promise<void> {
+    if (!account.store.getState().user) return;
+    const sha256 = await recordWriter.runExclusive((committer) => {
+      const attachments = repository.attachments
+        .listLive()
+        .filter((row) => row.localPath === localPath && row.remoteKey)
+        .map((row) => ({ ...row, localPath: null }));
+      if (attachments.length > 0)
+        committer.upsert(createRecordSet({ attachments }));
+      return attachments[0]?.sha256;
+    });
+    await transferFiles((row) => row.sha256 === sha256);
+  }
+
   const isRetryable = (attachment: Attachment) =>
     getState(attachment) !== "tooLarge" || !attachment.localPath;
 
@@ -204,6 +220,10 @@ export function createMediaTransfer({
     retryFailed: () => runTransfers(isRetryable),
     retryFile: (sha256) => runTransfers((row) => row.sha256 === sha256),
     downloadMissing: () => runTransfers((row) => !row.localPath),
+    replaceDamagedFile: (localPath) =>
+      replaceDamagedFile(localPath).catch((error: unknown) =>
+        logFailure("replaceDamagedFile", error),
+      ),
     hasFailedFiles: () =>
       listPending((row) => !!getState(row) && isRetryable(row)).length > 0,
   };

@@ -55,6 +55,8 @@ export function createPlanVerifier({ api, plans }: Dependencies): PlanVerifier {
       });
     }
     plans.setServerGrant(null);
+    // A recovered Google subscription keeps its token, so the next run sends it again.
+    verifiedPurchase = undefined;
     // Stands in for the answer of /sync, so that no record leaves the phone on the free plan.
     throw purchaseError ?? new ApiError(HTTP_STATUS.forbidden, "plan_required");
   };

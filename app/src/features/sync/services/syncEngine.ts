@@ -4,11 +4,17 @@ import type { Schemas } from "@/api/types";
 import type { RecordRepository } from "@/database/recordRepository";
 import type { RecordWriter } from "@/database/recordWriter";
 import type { SessionGuard } from "@/features/account/services/accountService";
+import type { Cryptography } from "@/platform/cryptography";
 
-import { getRecordKey, type RecordReference } from "../domain/change";
+import {
+  getRecordKey,
+  RECORD_TYPES,
+  type RecordReference,
+} from "../domain/change";
 import { filterRecords } from "../domain/recordSets";
 
 import type { ChangeQueue } from "./changeQueue";
+import { createOrphanTombstones } from "./orphanedAttachments";
 import { mergePage } from "./pageMerger";
 import { pruneQueue } from "./pruneQueue";
 import { createSyncRequest } from "./wireFormat";
@@ -30,6 +36,7 @@ export interface SyncEngine {
 interface Dependencies {
   api: ApiClient;
   changeQueue: ChangeQueue;
+  cryptography: Cryptography;
   recordWriter: RecordWriter;
   repository: RecordRepository;
 }
@@ -37,6 +44,7 @@ interface Dependencies {
 export function createSyncEngine({
   api,
   changeQueue,
+  cryptography,
   recordWriter,
   repository,
 }: Dependencies): SyncEngine {
@@ -61,7 +69,12 @@ export function createSyncEngine({
     await pruneQueue({ changeQueue, repository });
     const cursor = await changeQueue.getCursor();
     if (cursor === null) await enqueueAllRecords();
-    return { cursor, references: await changeQueue.list() };
+    const changes = await changeQueue.list();
+    // Parents go first, so that no phone sees a restored attachment while its document is deleted.
+    const references = RECORD_TYPES.flatMap((type) =>
+      changes.filter((change) => change.type === type),
+    );
+    return { cursor, references };
   }
 
   /** Resolves to null, and merges nothing, if a restore removed `cursor` in the meantime. */
@@ -69,6 +82,7 @@ export function createSyncEngine({
     references: RecordReference[],
     cursor: string | null,
     assertSession: SessionGuard,
+    orphanTombstones: Schemas["Tombstone"][] = [],
   ): Promise<Schemas["SyncResponse"] | null> {
     const { sentChanges, request } = await recordWriter.runExclusive(
       async () => {
@@ -79,6 +93,13 @@ export function createSyncEngine({
           request: createSyncRequest(repository, changes, cursor),
         };
       },
+    );
+    request.attachments.push(
+      ...orphanTombstones.map((record) => ({
+        changeId: cryptography.randomUUID(),
+        restored: false,
+        record,
+      })),
     );
     const { data: response } = await api.request<Schemas["SyncResponse"]>({
       method: "POST",
@@ -95,6 +116,23 @@ export function createSyncEngine({
       );
       return response;
     });
+  }
+
+  async function deleteOrphans(
+    cursor: string,
+    batchSize: number,
+    assertSession: SessionGuard,
+  ): Promise<void> {
+    const tombstones = await recordWriter.runExclusive(() =>
+      createOrphanTombstones({ changeQueue, repository }),
+    );
+    if (tombstones.length === 0) return;
+    await exchangePage(
+      [],
+      cursor,
+      assertSession,
+      tombstones.slice(0, batchSize),
+    );
   }
 
   /** Resolves to null when the pass has to start again. */
@@ -114,6 +152,7 @@ export function createSyncEngine({
       cursor = response.cursor;
       rejectedCount += response.rejected.length;
       if (!response.hasMore && pass.references.length === 0) {
+        await deleteOrphans(cursor, batchSize, assertSession);
         return { lastSyncAt: response.lastSyncAt, rejectedCount };
       }
     }

@@ -1,8 +1,8 @@
-import { Mutex } from "async-mutex";
 import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { ApiError, NoSessionError } from "@/api/apiError";
+import { coalesceRuns } from "@/common/coalesceRuns";
 import { logFailure } from "@/common/logging";
 import { createPrivateValue } from "@/database/privateValue";
 import type {
@@ -71,8 +71,6 @@ export function createSyncService({
     failure: null,
   }));
   const afterPullTasks = new Set<() => Promise<void>>();
-  const runMutex = new Mutex();
-  let nextRun: Promise<SyncFailure | null> | null = null;
 
   function getLastSyncAt(): string | null {
     const value = lastSync.get();
@@ -135,12 +133,7 @@ export function createSyncService({
   return {
     store,
     refreshState,
-    // Calls made during a run share the one run that follows it.
-    syncNow: () =>
-      (nextRun ??= runMutex.runExclusive(() => {
-        nextRun = null;
-        return runSync();
-      })),
+    syncNow: coalesceRuns(runSync),
     onAfterPull(task) {
       afterPullTasks.add(task);
       return () => afterPullTasks.delete(task);
