@@ -113,6 +113,18 @@ def plan_deletion(member: Member, record_type: RecordType, record: StoredRecord)
     return Change(member, record_type, record.id, _read_values(record_type, record), {})
 
 
+def plan_member_deletion(member: Member) -> list[Change]:
+    """Include the records that the foreign keys would delete, so that each is audited."""
+    sessions = db.session.scalars(
+        select(PracticeSession).filter_by(member_id=member.id).order_by(PracticeSession.date)
+    )
+    changes = [plan_deletion(member, RecordType.PRACTICE, session) for session in sessions]
+    changes += [plan_deletion(member, RecordType.FIREARM, firearm) for firearm in member.firearms]
+    if member.licence:
+        changes.append(plan_deletion(member, RecordType.LICENCE, member.licence))
+    return [*changes, plan_deletion(member, RecordType.MEMBER, member)]
+
+
 def lock_entity(entity_id: UUID) -> None:
     """Serialize an entity's writes, so that what a request checked holds until it commits."""
     db.session.execute(

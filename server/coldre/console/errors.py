@@ -3,25 +3,26 @@
 from http import HTTPStatus
 
 import structlog
-from flask import render_template
+from flask import Response, render_template
 from flask_babel import gettext as _
 from flask_wtf.csrf import CSRFError
 from werkzeug.exceptions import HTTPException, RequestEntityTooLarge, ServiceUnavailable
 
 from coldre.console.spreadsheet.reader import describe_size_limit
+from coldre.errors import RETRY_AFTER_SECONDS
 
 logger = structlog.get_logger()
 
 
-def render_http_error(error: HTTPException) -> tuple[str, int]:
+def render_http_error(error: HTTPException) -> Response:
     heading, advice = _describe_error(error)
     page = render_template("console/error.html", heading=heading, advice=advice)
-    return page, error.code or HTTPStatus.INTERNAL_SERVER_ERROR
+    return Response(page, error.code, error.get_headers())
 
 
-def render_dependency_error(error: Exception) -> tuple[str, int]:
+def render_dependency_error(error: Exception) -> Response:
     logger.error("dependency_failed", exc_info=error)
-    return render_http_error(ServiceUnavailable())
+    return render_http_error(ServiceUnavailable(retry_after=RETRY_AFTER_SECONDS))
 
 
 def _describe_error(error: HTTPException) -> tuple[str, str]:

@@ -221,3 +221,9 @@ def test_unreachable_redis_gives_an_error_page(staff, monkeypatch):
     response = staff.visit("/")
 
     assert (response.status_code, select_texts(response, "h1")) == (503, ["Something went wrong"])
+
+
+def test_unavailable_page_says_when_to_retry(staff, monkeypatch):
+    monkeypatch.setattr(Redis, "get", Mock(side_effect=RedisError))
+
+    assert staff.visit("/").headers["Retry-After"] == "5"

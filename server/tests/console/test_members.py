@@ -198,3 +198,18 @@ def test_audit_log_outlives_the_member(staff):
     staff.submit(f"/members/{add_member(staff)}/delete")
 
     assert select_texts(staff.visit("/audit"), "tbody .badge") == ["Member removed", "Member added"]
+
+
+def test_removing_a_member_audits_each_of_their_records(staff):
+    member_id = add_member(staff)
+    staff.import_file(build_csv(ANA_ROW))
+    staff.submit("/practice/new", record="", date="2024-01-01", member=member_id)
+
+    staff.submit(f"/members/{member_id}/delete")
+
+    assert select_texts(staff.visit("/audit"), "tbody .badge")[:4] == [
+        "Member removed",
+        "CR removed",
+        "Firearm removed",
+        "Session removed",
+    ]

@@ -60,6 +60,24 @@ def test_code_requests_are_rate_limited(staff, submit):
     assert statuses == [200] * 5 + [429]
 
 
+def test_invisible_characters_do_not_reset_the_email_limit(staff, submit, outbox):
+    for count in range(6):
+        submit("/sign-in", email="staff@example.com" + "\u200b" * count)
+
+    assert len(outbox) == 5
+
+
+def test_rate_limit_keys_hold_no_email(app, submit):
+    submit("/sign-in", email="private@example.com")
+    submit("/sign-in/code", code="000000")
+
+    with app.app_context():
+        keys = get_redis().keys(f"*{app.config['REDIS_KEY_PREFIX']}*")
+
+    assert keys
+    assert [key for key in keys if b"private" in key] == []
+
+
 def test_staff_of_two_entities_choose_one(staff, create_staff):
     create_staff("staff@example.com", "Liga Sul")
 

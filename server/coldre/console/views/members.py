@@ -9,10 +9,10 @@ from sqlalchemy.orm import joinedload, selectinload
 from werkzeug import Response
 from wtforms import Field, ValidationError
 
-from coldre.clubs.changes import plan_deletion, plan_member_save
+from coldre.clubs.changes import plan_member_deletion, plan_member_save
 from coldre.clubs.dates import get_today
 from coldre.clubs.limits import MAX_NAME_LENGTH
-from coldre.clubs.models import Member, PracticeSession, RecordType
+from coldre.clubs.models import Member, PracticeSession
 from coldre.clubs.text import clean_line
 from coldre.console.access import get_entity, get_entity_record, save_changes
 from coldre.console.fields import (
@@ -117,6 +117,6 @@ def set_status(member_id: UUID) -> Response:
 @blueprint.post("/<uuid:member_id>/delete")
 def delete_member(member_id: UUID) -> Response:
     member = get_entity_record(Member, member_id)
-    save_changes(plan_deletion(member, RecordType.MEMBER, member))
+    save_changes(*plan_member_deletion(member))
     flash(_("Member removed."))
     return redirect(url_for(".list_members"))

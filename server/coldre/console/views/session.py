@@ -21,19 +21,18 @@ from coldre.accounts.codes import (
     CodePurpose,
     InvalidCodeError,
     consume_code,
-    normalize_email,
     send_code,
+)
+from coldre.accounts.limits import (
+    limit_attempts_per_email,
+    limit_codes_per_email,
+    limit_per_address,
 )
 from coldre.console.access import end_session, find_staff_email, find_staff_entities, start_session
 from coldre.console.fields import ConsoleForm, create_email_field, create_text_field
 from coldre.console.i18n import LANGUAGE_COOKIE, get_language_tag
-from coldre.extensions import limiter
 
 blueprint = Blueprint("session", __name__)
-
-limit_by_address = limiter.limit(
-    lambda: current_app.config["AUTH_LIMIT_PER_ADDRESS"], methods=["POST"]
-)
 
 
 class EmailForm(ConsoleForm):
@@ -56,12 +55,8 @@ def choose_entity() -> ResponseReturnValue:
 
 
 @blueprint.route("/sign-in", methods=["GET", "POST"])
-@limit_by_address
-@limiter.limit(
-    lambda: current_app.config["CODE_LIMIT_PER_EMAIL"],
-    key_func=lambda: normalize_email(request.form.get("email", "")),
-    methods=["POST"],
-)
+@limit_per_address
+@limit_codes_per_email(lambda: EmailForm().data["email"])
 def request_code() -> ResponseReturnValue:
     form = EmailForm()
     if not form.validate_on_submit():
@@ -76,12 +71,8 @@ def request_code() -> ResponseReturnValue:
 
 
 @blueprint.route("/sign-in/code", methods=["GET", "POST"])
-@limit_by_address
-@limiter.limit(
-    lambda: current_app.config["VERIFY_LIMIT_PER_EMAIL"],
-    key_func=lambda: session.get("pending_email", "-"),
-    methods=["POST"],
-)
+@limit_per_address
+@limit_attempts_per_email(lambda: session.get("pending_email", ""))
 def verify_code() -> ResponseReturnValue:
     email = session.get("pending_email")
     if email is None:
