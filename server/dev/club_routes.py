@@ -9,7 +9,13 @@ from uuid import UUID
 from flask import Blueprint, abort, request
 from sqlalchemy import select
 
-from coldre.clubs.changes import Change, apply_changes, plan_deletion, plan_member_save, plan_save
+from coldre.clubs.changes import (
+    RosterChange,
+    commit_roster_changes,
+    plan_deletion,
+    plan_member_save,
+    plan_save,
+)
 from coldre.clubs.dates import get_today
 from coldre.clubs.models import Competition, FeedItem, Member, MemberFirearm, RecordType
 from coldre.clubs.tasks import notify_entity_members
@@ -43,7 +49,7 @@ def seed_club() -> Json:
             _parse_record(body.get("licence", {})),
             [date.fromisoformat(day) for day in body.get("practiceDates", [])],
         )
-    apply_changes(entity.id, STAFF_EMAIL, changes)
+    commit_roster_changes(entity.id, STAFF_EMAIL, changes)
     firearm_ids = [c.record_id for c in changes if c.record_type is RecordType.FIREARM]
     return {"entityId": entity.id, "firearmIds": firearm_ids}
 
@@ -86,8 +92,8 @@ def _get_member(entity_id: UUID, email: str) -> Member:
     return db.session.scalar(statement) or abort(HTTPStatus.NOT_FOUND)
 
 
-def _apply_change(member: Member, change: Change) -> Json:
-    apply_changes(member.entity_id, STAFF_EMAIL, [change])
+def _apply_change(member: Member, change: RosterChange) -> Json:
+    commit_roster_changes(member.entity_id, STAFF_EMAIL, [change])
     return {"id": change.record_id}
 
 

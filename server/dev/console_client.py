@@ -10,7 +10,7 @@ from flask.testing import FlaskClient
 from flask_wtf.csrf import generate_csrf
 from werkzeug.test import TestResponse
 
-from coldre.console.access import start_session
+from coldre.console.sessions import start_session
 
 CONFIRMATION_FORM = re.compile(r'(/import/[\w-]{36})".*?"fingerprint" value="(\w+)"', re.DOTALL)
 

@@ -10,7 +10,7 @@ from flask import Flask
 from playwright.sync_api import Page, sync_playwright
 from sqlalchemy import select
 
-from coldre.clubs.changes import apply_changes
+from coldre.clubs.changes import commit_roster_changes
 from coldre.clubs.dates import get_today
 from coldre.clubs.models import Competition, Entity, FeedItem, Member
 from coldre.extensions import db, mail
@@ -122,7 +122,7 @@ def create_state_data(app: Flask) -> dict[str, object]:
         ).one()
         values = {"name": "Rui Teles", "email": "rui@example.com", "active": False}
         empty_member = plan_member({**values, "since": get_today()}, [], None, [])
-        apply_changes(club.id, STAFF_EMAIL, empty_member)
+        commit_roster_changes(club.id, STAFF_EMAIL, empty_member)
         return {
             "club": club.id,
             "member": member.id,
@@ -148,7 +148,7 @@ def _create_long_text_entity() -> dict[str, object]:
         {"number": LONG_TEXT},
         [],
     )
-    apply_changes(entity.id, STAFF_EMAIL, changes)
+    commit_roster_changes(entity.id, STAFF_EMAIL, changes)
     return {"long": entity.id, "long_member": changes[0].record_id}
 
 

@@ -7,7 +7,13 @@ from itertools import cycle
 from sqlalchemy import select
 
 from coldre.clock import get_current_time
-from coldre.clubs.changes import Change, Values, apply_changes, plan_member_save, plan_save
+from coldre.clubs.changes import (
+    RosterChange,
+    Values,
+    commit_roster_changes,
+    plan_member_save,
+    plan_save,
+)
 from coldre.clubs.dates import get_today
 from coldre.clubs.models import Competition, Entity, FeedItem, RecordType, StaffMember
 from coldre.clubs.text import fold_text
@@ -109,7 +115,7 @@ def plan_member(
     firearms: Sequence[Values],
     licence: Values | None,
     practice_days: Sequence[date],
-) -> list[Change]:
+) -> list[RosterChange]:
     """Plan a new member. Their sessions are with their first firearm, if they have one."""
     creation = plan_member_save(None, values)
     member = creation.member
@@ -141,7 +147,7 @@ def _create_main_club() -> None:
     _add_competition(club, "Year-end friendly", -30, "50 m range")
 
 
-def _plan_generated_member(index: int, name: str) -> list[Change]:
+def _plan_generated_member(index: int, name: str) -> list[RosterChange]:
     values = {
         "name": name,
         "email": f"{fold_text(name).replace(' ', '.')}@example.com",
@@ -176,8 +182,8 @@ def _list_days(count: int, interval: int, offset: int = 4) -> list[date]:
     return [get_today() - timedelta(days=offset + interval * index) for index in range(count)]
 
 
-def _save(entity: Entity, changes: list[Change]) -> None:
-    apply_changes(entity.id, STAFF_EMAIL, changes)
+def _save(entity: Entity, changes: list[RosterChange]) -> None:
+    commit_roster_changes(entity.id, STAFF_EMAIL, changes)
 
 
 def _add_posts(entity: Entity, *names: str) -> None:

@@ -59,7 +59,7 @@ class MemberIdentity:
 
 
 @dataclass(frozen=True, slots=True)
-class Change:
+class RosterChange:
     member: Member | MemberIdentity
     record_type: RecordType
     record_id: UUID
@@ -88,12 +88,12 @@ class Change:
         return {name: pair for name, pair in pairs.items() if pair[0] != pair[1]}
 
 
-def plan_member_save(member: Member | None, values: Values) -> Change:
+def plan_member_save(member: Member | None, values: Values) -> RosterChange:
     if member:
         return plan_save(member, RecordType.MEMBER, member, values)
     identity = MemberIdentity(uuid4(), str(values["name"]), str(values["email"]))
     new_values = {**_DEFAULT_VALUES[RecordType.MEMBER], **values}
-    return Change(identity, RecordType.MEMBER, identity.id, {}, new_values)
+    return RosterChange(identity, RecordType.MEMBER, identity.id, {}, new_values)
 
 
 def plan_save(
@@ -101,19 +101,21 @@ def plan_save(
     record_type: RecordType,
     record: StoredRecord | None,
     values: Values,
-) -> Change:
+) -> RosterChange:
     """Plan to write `values` to `record`, or to a new record of `member` if it is None."""
     if record is None:
-        return Change(member, record_type, uuid4(), {}, {**_DEFAULT_VALUES[record_type], **values})
+        return RosterChange(
+            member, record_type, uuid4(), {}, {**_DEFAULT_VALUES[record_type], **values}
+        )
     old_values = _read_values(record_type, record)
-    return Change(member, record_type, record.id, old_values, {**old_values, **values})
+    return RosterChange(member, record_type, record.id, old_values, {**old_values, **values})
 
 
-def plan_deletion(member: Member, record_type: RecordType, record: StoredRecord) -> Change:
-    return Change(member, record_type, record.id, _read_values(record_type, record), {})
+def plan_deletion(member: Member, record_type: RecordType, record: StoredRecord) -> RosterChange:
+    return RosterChange(member, record_type, record.id, _read_values(record_type, record), {})
 
 
-def plan_member_deletion(member: Member) -> list[Change]:
+def plan_member_deletion(member: Member) -> list[RosterChange]:
     """Include the records that the foreign keys would delete, so that each is audited."""
     sessions = db.session.scalars(
         select(PracticeSession).filter_by(member_id=member.id).order_by(PracticeSession.date)
@@ -132,8 +134,8 @@ def lock_entity(entity_id: UUID) -> None:
     )
 
 
-def apply_changes(
-    entity_id: UUID, staff_email: str, changes: Sequence[Change], *, imported: bool = False
+def commit_roster_changes(
+    entity_id: UUID, staff_email: str, changes: Sequence[RosterChange], *, imported: bool = False
 ) -> None:
     """Commit `changes` and their audit entries in one transaction, then notify the members."""
     changes = [change for change in changes if change.old_values != change.new_values]
@@ -149,8 +151,8 @@ def apply_changes(
     notify_emails(emails)
 
 
-def _write_records(entity_id: UUID, changes: Sequence[Change]) -> None:
-    groups: dict[tuple[RecordType, Action], list[Change]] = defaultdict(list)
+def _write_records(entity_id: UUID, changes: Sequence[RosterChange]) -> None:
+    groups: dict[tuple[RecordType, Action], list[RosterChange]] = defaultdict(list)
     for change in changes:
         groups[change.record_type, change.action].append(change)
     for record_type, model in _MODELS.items():
@@ -163,7 +165,7 @@ def _write_records(entity_id: UUID, changes: Sequence[Change]) -> None:
             db.session.execute(delete(model).where(model.id.in_(record_ids)))
 
 
-def _build_row(entity_id: UUID, change: Change) -> Values:
+def _build_row(entity_id: UUID, change: RosterChange) -> Values:
     row = {"id": change.record_id, **change.new_values}
     if change.record_type is RecordType.MEMBER:
         return {**row, "entity_id": entity_id, "name_key": fold_text(str(row["name"]))}
@@ -173,7 +175,7 @@ def _build_row(entity_id: UUID, change: Change) -> Values:
 
 
 def _write_audit_entries(
-    entity_id: UUID, staff_email: str, changes: Sequence[Change], imported: bool
+    entity_id: UUID, staff_email: str, changes: Sequence[RosterChange], imported: bool
 ) -> None:
     now = get_current_time()
     rows = [

@@ -1,6 +1,5 @@
 from http import HTTPStatus
 
-from flask import Response
 from flask_jwt_extended import jwt_required
 from flask_smorest import Blueprint
 
@@ -24,10 +23,3 @@ def get_feed() -> dict[str, object]:
     the next 50 competitions and 13 months of practice sessions.
     """
     return build_feed(get_current_user())
-
-
-@blueprint.after_request
-def forbid_caching(response: Response) -> Response:
-    # The phone's HTTP cache would keep serials on disk unencrypted.
-    response.cache_control.no_store = True
-    return response

@@ -18,7 +18,7 @@ logger = structlog.get_logger()
 
 
 def notify_entity_members(entity_id: UUID) -> None:
-    _enqueue(
+    _enqueue_feed_changed(
         db.session.scalars(
             select(User.id)
             .join(Member, Member.email == User.email)
@@ -29,7 +29,9 @@ def notify_entity_members(entity_id: UUID) -> None:
 
 def notify_emails(emails: Collection[str]) -> None:
     email_array = literal(list(emails), ARRAY(String))
-    _enqueue(db.session.scalars(select(User.id).where(User.email == any_(email_array))))
+    _enqueue_feed_changed(
+        db.session.scalars(select(User.id).where(User.email == any_(email_array)))
+    )
 
 
 @shared_task
@@ -37,7 +39,7 @@ def emit_feed_changed(user_ids: list[str]) -> None:
     emit_event(Event.FEED_CHANGED, [UUID(user_id) for user_id in user_ids])
 
 
-def _enqueue(user_ids: Iterable[UUID]) -> None:
+def _enqueue_feed_changed(user_ids: Iterable[UUID]) -> None:
     arguments = [str(user_id) for user_id in user_ids]
     if not arguments:
         return

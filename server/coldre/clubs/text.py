@@ -8,14 +8,14 @@ _INVISIBLE_CHARACTERS = re.compile("[\x00-\x08\x0b-\x1f\u200b\u200e\u200f\ufeff]
 _NON_ALPHANUMERIC = re.compile(r"[\W_]")
 
 
-def clean_paragraphs(text: str | None) -> str:
+def normalize_multiline(text: str | None) -> str:
     """Return typed or pasted `text` in NFC, with plain apostrophes and no invisible characters."""
     visible_text = _INVISIBLE_CHARACTERS.sub("", text or "").replace("\u2019", "'")
     return unicodedata.normalize("NFC", visible_text).strip()
 
 
-def clean_line(text: str | None) -> str:
-    return " ".join(clean_paragraphs(text).split())
+def normalize_single_line(text: str | None) -> str:
+    return " ".join(normalize_multiline(text).split())
 
 
 def fold_text(text: str) -> str:

@@ -1,44 +1,20 @@
-"""Staff sessions, and the scoping of every page to one entity."""
+"""Scopes every page to one entity and its staff."""
 
-import secrets
 from collections.abc import Sequence
-from datetime import timedelta
 from http import HTTPStatus
 from typing import Any, TypeVar
 from uuid import UUID
 
-from flask import abort, current_app, g, redirect, request, session, url_for
+from flask import abort, g, redirect, request, url_for
 from sqlalchemy import select
 from werkzeug import Response
 
-from coldre.clubs.changes import Change, apply_changes, lock_entity
+from coldre.clubs.changes import lock_entity
 from coldre.clubs.models import Competition, Entity, FeedItem, Member, StaffMember
-from coldre.extensions import db, get_redis
-
-SESSION_LIFETIME = timedelta(hours=12)
+from coldre.console.sessions import find_staff_email
+from coldre.extensions import db
 
 EntityRecord = TypeVar("EntityRecord", Competition, FeedItem, Member, StaffMember)
-
-
-def build_redis_key(*parts: object) -> str:
-    return f"{current_app.config['REDIS_KEY_PREFIX']}console:{':'.join(map(str, parts))}"
-
-
-def start_session(email: str) -> None:
-    """The cookie holds only a random token, so that signing out revokes its copies too."""
-    session.clear()
-    session["token"] = secrets.token_urlsafe()
-    get_redis().set(build_redis_key("session", session["token"]), email, ex=SESSION_LIFETIME)
-
-
-def end_session() -> None:
-    get_redis().delete(build_redis_key("session", session.get("token")))
-    session.clear()
-
-
-def find_staff_email() -> str | None:
-    email = get_redis().get(build_redis_key("session", session.get("token")))
-    return email.decode() if isinstance(email, bytes) else None
 
 
 def find_staff_entities(email: str) -> Sequence[Entity]:
@@ -80,8 +56,3 @@ def get_entity_record(model: type[EntityRecord], record_id: UUID) -> EntityRecor
     if record is None or record.entity_id != get_entity().id:
         abort(HTTPStatus.NOT_FOUND)
     return record
-
-
-def save_changes(*changes: Change, imported: bool = False) -> None:
-    """Apply `changes` to the current entity, in the name of the signed-in staff member."""
-    apply_changes(get_entity().id, g.staff_email, changes, imported=imported)

@@ -13,7 +13,7 @@ from wtforms.validators import DataRequired, InputRequired, Length, Optional
 
 from coldre.accounts.codes import normalize_email
 from coldre.clubs import limits
-from coldre.clubs.text import clean_line
+from coldre.clubs.text import normalize_single_line
 from coldre.clubs.validators import is_email
 
 REQUIRED_MESSAGE = _l("Fill in this field.")
@@ -34,7 +34,7 @@ def create_text_field(
 ) -> StringField:
     presence = [DataRequired(REQUIRED_MESSAGE)] if required else []
     return StringField(
-        label, [*presence, create_length_validator(max_length)], filters=[clean_line]
+        label, [*presence, create_length_validator(max_length)], filters=[normalize_single_line]
     )
 
 
@@ -42,7 +42,7 @@ def create_email_field(label: LazyString, description: LazyString | str = "") ->
     return EmailField(
         label,
         [DataRequired(REQUIRED_MESSAGE), _validate_email],
-        filters=[clean_line, normalize_email],
+        filters=[normalize_single_line, normalize_email],
         description=description,
     )
 

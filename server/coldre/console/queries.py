@@ -17,7 +17,7 @@ class MemberView(StrEnum):
     ACTIVE = auto()
     INACTIVE = auto()
     EXPIRING = auto()
-    SHORT = auto()
+    BELOW_TARGET = auto()
 
 
 def select_members(entity: Entity, view: MemberView, query: str = "") -> Select[Member]:
@@ -31,7 +31,7 @@ def select_members(entity: Entity, view: MemberView, query: str = "") -> Select[
             .where(MemberLicence.expiry_date <= get_today() + LICENCE_WARNING_PERIOD)
             .order_by(MemberLicence.expiry_date)
         )
-    if view is MemberView.SHORT:
+    if view is MemberView.BELOW_TARGET:
         counts = (
             _select_session_counts().join(Member).where(Member.entity_id == entity.id).subquery()
         )

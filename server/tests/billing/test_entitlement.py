@@ -13,7 +13,7 @@ from coldre.billing.verifier import (
     StoreUnavailableError,
 )
 from coldre.clock import get_current_time
-from coldre.clubs.changes import apply_changes
+from coldre.clubs.changes import commit_roster_changes
 from coldre.clubs.models import Member
 from coldre.extensions import db
 from dev.sample_clubs import STAFF_EMAIL, create_entity, plan_member
@@ -35,7 +35,7 @@ def membership(app):
     with app.app_context():
         member = {"name": "Ana", "email": "ana@example.com", "since": get_current_time().date()}
         entity = create_entity(name="Clube Serra Azul", kind="club")
-        apply_changes(entity.id, STAFF_EMAIL, plan_member(member, [], {}, []))
+        commit_roster_changes(entity.id, STAFF_EMAIL, plan_member(member, [], {}, []))
 
 
 def build_purchase(days, purchase_id="first", replaced_purchase_id=None):

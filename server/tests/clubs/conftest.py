@@ -1,6 +1,6 @@
 import pytest
 
-from coldre.clubs.changes import apply_changes
+from coldre.clubs.changes import commit_roster_changes
 from coldre.clubs.dates import get_today
 from coldre.extensions import db
 from dev.sample_clubs import STAFF_EMAIL, create_entity, plan_member
@@ -14,7 +14,9 @@ def create_club(app):
         with app.app_context():
             entity = create_entity(**{"name": "Serra Azul", "kind": "club", **values})
             member = {"name": "Ana", "email": email, "active": active, "since": get_today()}
-            apply_changes(entity.id, STAFF_EMAIL, plan_member(member, firearms, licence, days))
+            commit_roster_changes(
+                entity.id, STAFF_EMAIL, plan_member(member, firearms, licence, days)
+            )
             return entity.id
 
     return create

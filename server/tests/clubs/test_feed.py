@@ -33,6 +33,10 @@ def test_feed_requires_a_token(client):
     assert client.get("/me/feed").status_code == 401
 
 
+def test_feed_is_not_stored_in_http_caches(sign_in):
+    assert sign_in().get("/me/feed").headers["Cache-Control"] == "no-store"
+
+
 def test_user_on_no_roster_gets_empty_lists(sign_in, create_club, add_records):
     entity_id = create_club(email="bruno@example.com", firearms=FIREARMS, licence=LICENCE)
     add_records(build_item(entity_id), build_competition(entity_id))

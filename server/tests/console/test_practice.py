@@ -73,13 +73,13 @@ def test_removed_session_leaves_the_feed(staff, get_feed):
 
 # Still 14 June in Brasília.
 @time_machine.travel(datetime(2040, 6, 15, 1, tzinfo=UTC))
-def test_member_is_short_once_their_session_is_12_months_old(create_staff):
+def test_member_is_below_target_once_their_session_is_12_months_old(create_staff):
     staff = create_staff("staff@example.com", "Serra Azul")
     staff.submit("/settings", name="Serra Azul", required_session_count=1)
     record_practice(staff, add_member(staff, "Lapsed"), day="2039-06-14")
     record_practice(staff, add_member(staff, "Current", "bruno@example.com"), day="2039-06-15")
 
-    assert list_member_names(staff, view="short") == ["Lapsed"]
+    assert list_member_names(staff, view="below_target") == ["Lapsed"]
 
 
 def test_required_count_reaches_the_feed(staff, get_feed):

@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from coldre.accounts.codes import MAX_ATTEMPT_COUNT
-from coldre.console.access import build_redis_key
+from coldre.console.redis_keys import build_redis_key
 from coldre.extensions import get_redis
 from dev.console_client import ConsoleClient
 from tests.console.support import parse_html, select_texts

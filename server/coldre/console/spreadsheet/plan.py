@@ -10,12 +10,12 @@ from flask_babel import gettext as _
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload, subqueryload
 
-from coldre.clubs.changes import Change, MemberIdentity, plan_member_save, plan_save
+from coldre.clubs.changes import MemberIdentity, RosterChange, plan_member_save, plan_save
 from coldre.clubs.dates import get_today
 from coldre.clubs.limits import MAX_FIREARMS_PER_MEMBER
 from coldre.clubs.models import Action, Member, MemberFirearm, MemberLicence, RecordType
 from coldre.console.spreadsheet.errors import RowError, SpreadsheetError
-from coldre.console.spreadsheet.records import MemberRecords, Record, parse_roster
+from coldre.console.spreadsheet.records import ParsedMember, ParsedRecord, parse_roster
 from coldre.console.spreadsheet.table import Table
 from coldre.extensions import db
 
@@ -26,7 +26,7 @@ class ImportPlan:
     ignored_headers: list[str]
     ignored_sheets: list[str]
     errors: list[RowError]
-    changes: list[Change] = field(default_factory=list)
+    changes: list[RosterChange] = field(default_factory=list)
 
     @property
     def fingerprint(self) -> str:
@@ -37,11 +37,11 @@ class ImportPlan:
     def count_changes(self, record_type: RecordType, action: Action) -> int:
         return sum(c.record_type == record_type and c.action == action for c in self.changes)
 
-    def add_change(self, change: Change) -> None:
+    def add_change(self, change: RosterChange) -> None:
         if change.old_values != change.new_values:
             self.changes.append(change)
 
-    def add_error(self, record: Record, field_name: str, message: str) -> None:
+    def add_error(self, record: ParsedRecord, field_name: str, message: str) -> None:
         value = record.values.get(field_name, "")
         self.errors.append(RowError(record.row_number, field_name, value, message))
 
@@ -70,7 +70,7 @@ def _load_members(entity_id: UUID) -> dict[str, Member]:
 
 
 def _plan_member(
-    plan: ImportPlan, stored: Member | None, records: MemberRecords, today: date
+    plan: ImportPlan, stored: Member | None, records: ParsedMember, today: date
 ) -> None:
     values = records.member.values
     if stored is None and "name" not in values:
@@ -84,7 +84,10 @@ def _plan_member(
 
 
 def _plan_licence(
-    plan: ImportPlan, member: Member | MemberIdentity, stored: MemberLicence | None, record: Record
+    plan: ImportPlan,
+    member: Member | MemberIdentity,
+    stored: MemberLicence | None,
+    record: ParsedRecord,
 ) -> None:
     change = plan_save(member, RecordType.LICENCE, stored, record.values)
     issue_date, expiry_date = change.new_values["issue_date"], change.new_values["expiry_date"]
@@ -104,7 +107,7 @@ def _plan_firearms(
     plan: ImportPlan,
     member: Member | MemberIdentity,
     stored_firearms: list[MemberFirearm],
-    records: dict[str, Record],
+    records: dict[str, ParsedRecord],
 ) -> None:
     stored_by_key = {firearm.serial_key: firearm for firearm in stored_firearms}
     firearm_count = len(stored_by_key)

@@ -14,7 +14,7 @@ Values = dict[str, object]
 
 
 @dataclass(slots=True)
-class Record:
+class ParsedRecord:
     """The non-blank values that the file gives for one member, licence or firearm."""
 
     row_number: int
@@ -22,16 +22,16 @@ class Record:
 
 
 @dataclass(slots=True)
-class MemberRecords:
-    member: Record
-    licence: Record | None = None
-    firearms: dict[str, Record] = field(default_factory=dict)
+class ParsedMember:
+    member: ParsedRecord
+    licence: ParsedRecord | None = None
+    firearms: dict[str, ParsedRecord] = field(default_factory=dict)
     """By normalized serial."""
 
 
 @dataclass(slots=True)
 class ParsedRoster:
-    members: dict[str, MemberRecords] = field(default_factory=dict)
+    members: dict[str, ParsedMember] = field(default_factory=dict)
     """By email."""
     errors: list[RowError] = field(default_factory=list)
 
@@ -81,20 +81,20 @@ def _merge_row(
         return [RowError(row_number, "serial", "", _("A firearm needs its serial number."))]
 
     records = roster.members.setdefault(
-        str(member_values["email"]), MemberRecords(Record(row_number))
+        str(member_values["email"]), ParsedMember(ParsedRecord(row_number))
     )
     errors = _merge_values(records.member, row_number, member_values)
     if licence_values:
-        records.licence = records.licence or Record(row_number)
+        records.licence = records.licence or ParsedRecord(row_number)
         errors += _merge_values(records.licence, row_number, licence_values)
     if firearm_values:
         serial_key = normalize_serial(str(firearm_values["serial"]))
-        firearm = records.firearms.setdefault(serial_key, Record(row_number))
+        firearm = records.firearms.setdefault(serial_key, ParsedRecord(row_number))
         errors += _merge_values(firearm, row_number, firearm_values)
     return errors
 
 
-def _merge_values(record: Record, row_number: int, values: Values) -> list[RowError]:
+def _merge_values(record: ParsedRecord, row_number: int, values: Values) -> list[RowError]:
     return [
         RowError(
             row_number,

@@ -7,7 +7,7 @@ from itertools import islice
 from flask_babel import format_number
 from flask_babel import gettext as _
 
-from coldre.clubs.text import clean_line
+from coldre.clubs.text import normalize_single_line
 from coldre.console.spreadsheet.columns import Column, find_column
 from coldre.console.spreadsheet.errors import SpreadsheetError
 from coldre.console.spreadsheet.workbook import MAX_COLUMN_COUNT
@@ -35,7 +35,7 @@ class Table:
 
 
 def find_table(raw_rows: Iterator[list[str]]) -> Table | None:
-    rows = enumerate(([_clean_cell(cell) for cell in row] for row in raw_rows), start=1)
+    rows = enumerate(([_normalize_cell(cell) for cell in row] for row in raw_rows), start=1)
     for _row_number, headers in islice(rows, MAX_HEADER_ROW_NUMBER):
         if columns := match_header(headers):
             _reject_duplicate_columns(headers, columns)
@@ -82,8 +82,8 @@ def _collect_rows(rows: _NumberedRows, headers: list[str]) -> list[tuple[int, li
     return collected
 
 
-def _clean_cell(text: str) -> str:
-    text = clean_line(text)
+def _normalize_cell(text: str) -> str:
+    text = normalize_single_line(text)
     # Exporters write ="00123" or '00123 to make Excel keep leading zeros.
     if text.startswith('="') and text.endswith('"'):
         text = text[2:-1]

@@ -12,7 +12,7 @@ from coldre.clubs.models import Competition
 from coldre.console.access import get_entity, get_entity_record
 from coldre.console.fields import ConsoleForm, create_date_field, create_text_field
 from coldre.console.paging import paginate
-from coldre.console.publishing import publish_record, withdraw_record
+from coldre.console.publishing import delete_published_record, publish_record
 
 blueprint = Blueprint("competitions", __name__, url_prefix="/competitions")
 
@@ -52,6 +52,6 @@ def edit_competition(competition_id: UUID | None = None) -> ResponseReturnValue:
 
 @blueprint.post("/<uuid:competition_id>/delete")
 def delete_competition(competition_id: UUID) -> ResponseReturnValue:
-    withdraw_record(get_entity_record(Competition, competition_id))
+    delete_published_record(get_entity_record(Competition, competition_id))
     flash(_("Competition removed."))
     return redirect(url_for(".list_competitions"))

@@ -10,9 +10,10 @@ from coldre.clubs.changes import plan_deletion, plan_save
 from coldre.clubs.limits import MAX_FIREARMS_PER_MEMBER, MAX_SERIAL_LENGTH
 from coldre.clubs.models import Member, MemberFirearm, RecordType
 from coldre.clubs.text import normalize_serial
-from coldre.console.access import get_entity_record, save_changes
+from coldre.console.access import get_entity_record
 from coldre.console.fields import ConsoleForm, create_radio_field, create_text_field
 from coldre.console.labels import FIELD_LABELS, FIREARM_TYPE_LABELS
+from coldre.console.roster import save_changes
 from coldre.console.views.members import redirect_to_member
 
 blueprint = Blueprint("firearms", __name__, url_prefix="/members/<uuid:member_id>/firearms")

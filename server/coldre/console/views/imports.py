@@ -10,8 +10,10 @@ from flask_babel import gettext as _
 from flask_babel import lazy_gettext as _l
 from flask_wtf.file import FileField, FileRequired
 
-from coldre.console.access import build_redis_key, get_entity, save_changes
+from coldre.console.access import get_entity
 from coldre.console.fields import ConsoleForm
+from coldre.console.redis_keys import build_redis_key
+from coldre.console.roster import save_changes
 from coldre.console.spreadsheet.errors import SpreadsheetError
 from coldre.console.spreadsheet.plan import ImportPlan, plan_import
 from coldre.console.spreadsheet.reader import MAX_FILE_MEGABYTES, read_table

@@ -7,9 +7,10 @@ from wtforms import Field, ValidationError
 
 from coldre.clubs.changes import plan_deletion, plan_save
 from coldre.clubs.models import Member, RecordType
-from coldre.console.access import get_entity_record, save_changes
+from coldre.console.access import get_entity_record
 from coldre.console.fields import ConsoleForm, create_date_field, create_text_field
 from coldre.console.labels import FIELD_LABELS
+from coldre.console.roster import save_changes
 from coldre.console.views.members import redirect_to_member
 
 blueprint = Blueprint("licences", __name__, url_prefix="/members/<uuid:member_id>/licence")

@@ -13,8 +13,8 @@ from coldre.clubs.changes import plan_member_deletion, plan_member_save
 from coldre.clubs.dates import get_today
 from coldre.clubs.limits import MAX_NAME_LENGTH
 from coldre.clubs.models import Member, PracticeSession
-from coldre.clubs.text import clean_line
-from coldre.console.access import get_entity, get_entity_record, save_changes
+from coldre.clubs.text import normalize_single_line
+from coldre.console.access import get_entity, get_entity_record
 from coldre.console.fields import (
     ConsoleForm,
     create_date_field,
@@ -24,6 +24,7 @@ from coldre.console.fields import (
 from coldre.console.labels import FIELD_LABELS
 from coldre.console.paging import paginate
 from coldre.console.queries import MemberView, count_members, count_sessions, select_members
+from coldre.console.roster import save_changes
 from coldre.extensions import db
 
 blueprint = Blueprint("members", __name__, url_prefix="/members")
@@ -60,7 +61,7 @@ def redirect_to_member(member_id: UUID, message: str) -> Response:
 def list_members() -> str:
     entity = get_entity()
     view = request.args.get("view", MemberView.ALL, type=MemberView)
-    query = clean_line(request.args.get("q"))[:MAX_NAME_LENGTH]
+    query = normalize_single_line(request.args.get("q"))[:MAX_NAME_LENGTH]
     page = paginate(
         select_members(entity, view, query).options(
             selectinload(Member.licence), selectinload(Member.firearms)

@@ -10,7 +10,7 @@ from wtforms.validators import DataRequired
 
 from coldre.clubs.limits import MAX_BODY_LENGTH, MAX_NAME_LENGTH
 from coldre.clubs.models import FeedItem, FeedItemKind
-from coldre.clubs.text import clean_paragraphs
+from coldre.clubs.text import normalize_multiline
 from coldre.console.access import get_entity, get_entity_record
 from coldre.console.fields import (
     REQUIRED_MESSAGE,
@@ -21,7 +21,7 @@ from coldre.console.fields import (
 )
 from coldre.console.labels import FEED_ITEM_KIND_LABELS
 from coldre.console.paging import paginate
-from coldre.console.publishing import publish_record, withdraw_record
+from coldre.console.publishing import delete_published_record, publish_record
 
 blueprint = Blueprint("news", __name__, url_prefix="/news")
 
@@ -32,7 +32,7 @@ class FeedItemForm(ConsoleForm):
     body = TextAreaField(
         _l("Text"),
         [DataRequired(REQUIRED_MESSAGE), create_length_validator(MAX_BODY_LENGTH)],
-        filters=[clean_paragraphs],
+        filters=[normalize_multiline],
         description=_l("Shown in the app as plain text."),
     )
     members_only = BooleanField(_l("Members only"), description=_l("Hidden from inactive members."))
@@ -62,6 +62,6 @@ def edit_item(item_id: UUID | None = None) -> ResponseReturnValue:
 
 @blueprint.post("/<uuid:item_id>/delete")
 def delete_item(item_id: UUID) -> ResponseReturnValue:
-    withdraw_record(get_entity_record(FeedItem, item_id))
+    delete_published_record(get_entity_record(FeedItem, item_id))
     flash(_("Post removed."))
     return redirect(url_for(".list_items"))

@@ -22,14 +22,14 @@ CHART_MONTH_COUNT = 12
 def show_overview() -> str:
     entity = get_entity()
     expiring = select_members(entity, MemberView.EXPIRING).options(contains_eager(Member.licence))
-    short = select_members(entity, MemberView.SHORT)
-    short_members = db.session.scalars(short.limit(PREVIEW_SIZE)).all()
+    below_target = select_members(entity, MemberView.BELOW_TARGET)
+    below_target_members = db.session.scalars(below_target.limit(PREVIEW_SIZE)).all()
     return render_template(
         "console/overview.html",
         counts={view: count_members(entity, view) for view in MemberView},
         expiring_members=db.session.scalars(expiring.limit(PREVIEW_SIZE)).all(),
-        short_members=short_members,
-        session_counts=count_sessions(short_members),
+        below_target_members=below_target_members,
+        session_counts=count_sessions(below_target_members),
         monthly_counts=_count_sessions_by_month(entity.id),
     )
 

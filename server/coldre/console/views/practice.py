@@ -16,11 +16,12 @@ from coldre.clubs.changes import plan_deletion, plan_save
 from coldre.clubs.dates import get_today
 from coldre.clubs.limits import MAX_NAME_LENGTH
 from coldre.clubs.models import Member, PracticeSession, RecordType
-from coldre.clubs.text import clean_line
-from coldre.console.access import get_entity, get_entity_record, save_changes
+from coldre.clubs.text import normalize_single_line
+from coldre.console.access import get_entity, get_entity_record
 from coldre.console.fields import ConsoleForm, create_date_field
 from coldre.console.paging import paginate
 from coldre.console.queries import MemberView, count_sessions, select_members
+from coldre.console.roster import save_changes
 from coldre.extensions import db
 
 blueprint = Blueprint("practice", __name__, url_prefix="/practice")
@@ -61,7 +62,7 @@ def record_sessions() -> ResponseReturnValue:
         _save_sessions(attendees, form.data["date"])
         return redirect(url_for(".list_sessions"))
 
-    query = clean_line(request.form.get("q"))[:MAX_NAME_LENGTH]
+    query = normalize_single_line(request.form.get("q"))[:MAX_NAME_LENGTH]
     matches = _select_active_members(query).where(Member.id.not_in(member_ids))
     candidates = db.session.scalars(matches.limit(MAX_CANDIDATE_COUNT + 1)).all()
     members = [*attendees, *candidates[:MAX_CANDIDATE_COUNT]]

@@ -28,9 +28,10 @@ from coldre.accounts.limits import (
     limit_codes_per_email,
     limit_per_address,
 )
-from coldre.console.access import end_session, find_staff_email, find_staff_entities, start_session
+from coldre.console.access import find_staff_entities
 from coldre.console.fields import ConsoleForm, create_email_field, create_text_field
 from coldre.console.i18n import LANGUAGE_COOKIE, get_language_tag
+from coldre.console.sessions import end_session, find_staff_email, start_session
 
 blueprint = Blueprint("session", __name__)
 

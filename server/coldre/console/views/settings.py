@@ -6,9 +6,10 @@ from wtforms import IntegerField
 from wtforms.validators import InputRequired, NumberRange
 
 from coldre.clubs.limits import MAX_NAME_LENGTH, MAX_REQUIRED_SESSION_COUNT
+from coldre.clubs.tasks import notify_entity_members
 from coldre.console.access import get_entity
 from coldre.console.fields import REQUIRED_MESSAGE, ConsoleForm, create_text_field
-from coldre.console.publishing import publish_record
+from coldre.extensions import db
 
 blueprint = Blueprint("settings", __name__, url_prefix="/settings")
 
@@ -34,9 +35,12 @@ class SettingsForm(ConsoleForm):
 
 @blueprint.route("", methods=["GET", "POST"])
 def edit_settings() -> ResponseReturnValue:
-    form = SettingsForm(obj=get_entity())
+    entity = get_entity()
+    form = SettingsForm(obj=entity)
     if not form.validate_on_submit():
         return render_template("console/settings.html", form=form)
-    publish_record(get_entity(), form)
+    form.populate_obj(entity)
+    db.session.commit()
+    notify_entity_members(entity.id)
     flash(_("Settings saved."))
     return redirect(url_for(".edit_settings"))

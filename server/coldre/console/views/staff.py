@@ -27,13 +27,18 @@ class InvitationForm(ConsoleForm):
             raise ValidationError(_("This person is already on the staff."))
 
 
-@blueprint.route("", methods=["GET", "POST"])
-def list_staff() -> ResponseReturnValue:
+@blueprint.get("")
+def list_staff() -> str:
+    return _render_staff_page(InvitationForm())
+
+
+@blueprint.post("")
+def invite_colleague() -> ResponseReturnValue:
     form = InvitationForm()
-    if not form.validate_on_submit():
-        return render_template("console/staff.html", form=form, staff=_find_staff())
+    if not form.validate():
+        return _render_staff_page(form)
     with limiter.limit(INVITATION_LIMIT, key_func=lambda: str(g.staff_email)):
-        _invite_colleague(form.data["email"])
+        _create_invitation(form.data["email"])
     flash(_("Invitation sent to %(email)s.", email=form.data["email"]))
     return redirect(url_for(".list_staff"))
 
@@ -51,12 +56,16 @@ def remove_colleague(staff_id: UUID) -> ResponseReturnValue:
     return redirect(url_for(".list_staff"))
 
 
+def _render_staff_page(form: InvitationForm) -> str:
+    return render_template("console/staff.html", form=form, staff=_find_staff())
+
+
 def _find_staff() -> Sequence[StaffMember]:
     staff = select(StaffMember).where(StaffMember.entity_id == get_entity().id)
     return db.session.scalars(staff.order_by(StaffMember.email)).all()
 
 
-def _invite_colleague(email: str) -> None:
+def _create_invitation(email: str) -> None:
     entity = get_entity()
     db.session.add(StaffMember(entity_id=entity.id, email=email))
     # Enqueued before the commit, so that a broker failure leaves nothing to undo before a retry.

@@ -34,7 +34,7 @@
 <div class="summary">
   {{ summary_tile("active", "users", _("Active members"), ngettext("%(num)d inactive", "%(num)d inactive", counts.inactive)) }}
   {{ summary_tile("expiring", "clock", _("CR to renew"), _("Expired or due within %(count)d days", count=licence_warning_day_count)) }}
-  {{ summary_tile("short", "viewfinder-circle", _("Short of practice"), ngettext("Target of %(num)d session in 12 months", "Target of %(num)d sessions in 12 months", g.entity.required_session_count) if g.entity.required_session_count else _("No target is set")) }}
+  {{ summary_tile("below_target", "viewfinder-circle", _("Short of practice"), ngettext("Target of %(num)d session in 12 months", "Target of %(num)d sessions in 12 months", g.entity.required_session_count) if g.entity.required_session_count else _("No target is set")) }}
 </div>
 <div class="columns">
   <section class="card">
@@ -50,10 +50,10 @@
     {% endif %}
   </section>
   <section class="card">
-    {{ list_header("short", _("Short of practice")) }}
-    {% if short_members %}
+    {{ list_header("below_target", _("Short of practice")) }}
+    {% if below_target_members %}
     <ul class="list">
-      {% for member in short_members %}
+      {% for member in below_target_members %}
       <li>{{ roster.identity(member) }}{{ roster.progress(session_counts[member.id]) }}</li>
       {% endfor %}
     </ul>

@@ -21,7 +21,7 @@
     {{ forms.search(_("Name, email or serial"), query) }}
     <input type="hidden" name="view" value="{{ view }}">
     <div class="actions">
-      {% for name, label in (("all", _("All")), ("active", pgettext("filter", "Active")), ("inactive", pgettext("filter", "Inactive")), ("expiring", _("CR to renew")), ("short", _("Short of practice"))) %}
+      {% for name, label in (("all", _("All")), ("active", pgettext("filter", "Active")), ("inactive", pgettext("filter", "Inactive")), ("expiring", _("CR to renew")), ("below_target", _("Short of practice"))) %}
       {{ ui.chip(label, url_for(".list_members", view=name, q=query or none), view == name) }}
       {% endfor %}
     </div>
