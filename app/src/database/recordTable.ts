@@ -1,4 +1,4 @@
-import { eq, getTableColumns, sql } from "drizzle-orm";
+import { eq, getTableColumns, sql, type Column } from "drizzle-orm";
 
 import type { Database } from "@/platform/databaseDriver";
 
@@ -22,10 +22,10 @@ export function createRecordTable<Table extends SyncedTable>(
   typedTable: Table,
 ): RecordTable<Table["$inferSelect"]> {
   const table: SyncedTable = typedTable;
-  const columnNames = Object.keys(getTableColumns(table));
+  const columns = Object.entries<Column>(getTableColumns(table));
   const mapColumns = (getValue: (name: string) => unknown) =>
     Object.fromEntries(
-      columnNames.map((name) => [name, getValue(name)]),
+      columns.map(([name]) => [name, getValue(name)]),
     ) as SyncedTable["$inferInsert"];
 
   const select = () => database.select().from(table);
@@ -43,10 +43,22 @@ export function createRecordTable<Table extends SyncedTable>(
     })
     .prepare();
 
+  // Copying it gives every row the same shape, which JavaScript engines read fastest.
+  const emptyRow = mapColumns(() => null);
+
+  // Drizzle's own mapping handles joins and nested selections, and costs more than the query.
+  function toRow(values: unknown[]): Table["$inferSelect"] {
+    const row: Record<string, unknown> = { ...emptyRow };
+    columns.forEach(([name, column], index) => {
+      row[name] = column.mapFromDriverValue(values[index]);
+    });
+    return row as Table["$inferSelect"];
+  }
+
   return {
     find: (id) => selectById.all({ id })[0],
-    listLive: () => selectLive.all(),
-    listWithTombstones: () => selectAll.all(),
+    listLive: () => selectLive.values().map(toRow),
+    listWithTombstones: () => selectAll.values().map(toRow),
     upsert: (rows) => rows.forEach((row) => upsertRow.run(row)),
     clear: () => void database.delete(table).run(),
   };

@@ -17,11 +17,21 @@ export function createStatusRule(
   };
 }
 
-/** Earliest first; no expiry date sorts last. */
-export function compareExpiryDates(
-  left: CalendarDate | null,
-  right: CalendarDate | null,
-): number {
-  if (left === right) return 0;
-  return right === null || (left !== null && left < right) ? -1 : 1;
+const NO_EXPIRY = "9999-12-31";
+
+/** Earliest first, and no expiry date last. It sorts only the distinct dates, so it is linear in `items`. */
+export function sortByExpiry<Item>(
+  items: Item[],
+  getExpiryDate: (item: Item) => CalendarDate | null,
+): Item[] {
+  const itemsByDate = new Map<CalendarDate, Item[]>();
+  for (const item of items) {
+    const date = getExpiryDate(item) ?? NO_EXPIRY;
+    const group = itemsByDate.get(date);
+    if (group) group.push(item);
+    else itemsByDate.set(date, [item]);
+  }
+  return [...itemsByDate.keys()]
+    .sort()
+    .flatMap((date) => itemsByDate.get(date) ?? []);
 }

@@ -1,8 +1,8 @@
 import type { CalendarDate } from "@/common/dates/calendarDate";
 import type { WalletDocument } from "@/features/documents/domain/document";
 import {
-  compareExpiryDates,
   createStatusRule,
+  sortByExpiry,
   type Status,
 } from "@/features/documents/domain/status";
 import { findAllowedFirearm } from "@/features/plans/domain/freeLimit";
@@ -68,30 +68,26 @@ export function buildCollection(
   );
   const personalDocuments: DocumentGroup = { active: [], archived: [] };
 
-  const documents = [...records.documents]
-    .sort((left, right) =>
-      compareExpiryDates(left.expiryDate, right.expiryDate),
-    )
-    .map((document) => {
-      const owner = document.firearmId
-        ? firearmsById.get(document.firearmId)
-        : undefined;
-      const entry = {
-        document,
-        status: getStatus(document.expiryDate),
-        firearm: owner?.firearm ?? null,
-        isLocked: owner?.isLocked ?? false,
-      };
-      const group = owner?.documents ?? personalDocuments;
-      (document.archived ? group.archived : group.active).push(entry);
-      return entry;
-    });
+  const documents = sortByExpiry(
+    records.documents,
+    ({ expiryDate }) => expiryDate,
+  ).map((document) => {
+    const owner = document.firearmId
+      ? firearmsById.get(document.firearmId)
+      : undefined;
+    const entry = {
+      document,
+      status: getStatus(document.expiryDate),
+      firearm: owner?.firearm ?? null,
+      isLocked: owner?.isLocked ?? false,
+    };
+    const group = owner?.documents ?? personalDocuments;
+    (document.archived ? group.archived : group.active).push(entry);
+    return entry;
+  });
 
   for (const entry of firearms)
     entry.status = getStatus(getEarliestExpiry(entry));
-  firearms.sort((left, right) =>
-    compareExpiryDates(getEarliestExpiry(left), getEarliestExpiry(right)),
-  );
 
   const activeDocuments = documents.filter((entry) => !entry.document.archived);
   const statusCounts = { valid: 0, expiring: 0, expired: 0 };
@@ -99,7 +95,7 @@ export function buildCollection(
 
   return {
     today,
-    firearms,
+    firearms: sortByExpiry(firearms, getEarliestExpiry),
     firearmsById,
     personalDocuments,
     documents,

@@ -21,7 +21,7 @@ export interface PlannedNotification {
 }
 
 /** Days are counted from the plan's first date. */
-interface Expiry extends ReminderSubject {
+interface Expiry extends Omit<ReminderSubject, "expiryDate"> {
   day: number;
 }
 
@@ -35,9 +35,10 @@ export function planNotifications(
   firstDate: CalendarDate,
 ): PlannedNotification[] {
   const expiries = subjects
-    .map((subject) => ({
-      ...subject,
-      day: countDays(firstDate, subject.expiryDate),
+    .map(({ documentId, expiryDate, renewalLeadDays }) => ({
+      documentId,
+      renewalLeadDays,
+      day: countDays(firstDate, expiryDate),
     }))
     .filter(({ day }) => day >= 0);
 
@@ -83,20 +84,16 @@ function listDueDays(expiries: Expiry[], maxCount: number): number[] {
 }
 
 function listMilestoneDays(expiries: Expiry[]): number[] {
-  return expiries
-    .flatMap(({ day, renewalLeadDays }) =>
-      [...renewalLeadDays, EXPIRING_DAY_COUNT, 0].map(
-        (leadDays) => day - leadDays,
-      ),
-    )
-    .filter((day) => day >= 0)
-    .sort(compareNumbers);
+  const days = new Set<number>();
+  for (const { day, renewalLeadDays } of expiries) {
+    for (const leadDays of [...renewalLeadDays, EXPIRING_DAY_COUNT, 0])
+      days.add(day - leadDays);
+  }
+  return [...days].filter((day) => day >= 0).sort(compareNumbers);
 }
 
 function hasReminderOn(expiry: Expiry, day: number): boolean {
   const remainingDays = expiry.day - day;
-  return (
-    (remainingDays >= 0 && remainingDays <= EXPIRING_DAY_COUNT) ||
-    expiry.renewalLeadDays.includes(remainingDays)
-  );
+  if (remainingDays <= EXPIRING_DAY_COUNT) return remainingDays >= 0;
+  return expiry.renewalLeadDays.includes(remainingDays);
 }
