@@ -3,10 +3,10 @@
 from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
-from datetime import date
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, insert, select, update
+import orjson
+from sqlalchemy import JSON, cast, column, delete, func, insert, literal, select, update
 
 from coldre.clock import get_current_time
 from coldre.clubs.models import (
@@ -80,12 +80,14 @@ class RosterChange:
 
     @property
     def changed_values(self) -> dict[str, list[object]]:
-        """Map each field that differs to its old and new value, as JSON values."""
-        pairs = {
-            name: [_to_json(self.old_values.get(name)), _to_json(self.new_values.get(name))]
-            for name in self.new_values or self.old_values
-        }
-        return {name: pair for name, pair in pairs.items() if pair[0] != pair[1]}
+        """Map each field that differs to its old and new value, with None for a blank."""
+        pairs = {}
+        for name in self.new_values or self.old_values:
+            old_value, new_value = self.old_values.get(name), self.new_values.get(name)
+            pair = [None if old_value == "" else old_value, None if new_value == "" else new_value]
+            if pair[0] != pair[1]:
+                pairs[name] = pair
+        return pairs
 
 
 def plan_member_save(member: Member | None, values: Values) -> RosterChange:
@@ -198,15 +200,15 @@ def _write_audit_entries(
 
 
 def _insert_rows(model: type[StoredRecord | AuditEntry], rows: Sequence[Values]) -> None:
-    # Without render_nulls, each change in the set of NULL columns starts a new batch.
-    db.session.execute(insert(model).execution_options(render_nulls=True), rows)
+    """Send `rows` as one JSON parameter: binding them row by row dominates a large import."""
+    columns = [column(name, model.__table__.c[name].type) for name in rows[0]]
+    source = (
+        func.json_to_recordset(cast(literal(orjson.dumps(rows).decode()), JSON))
+        .table_valued(*columns)
+        .render_derived(with_types=True)
+    )
+    db.session.execute(insert(model).from_select(list(rows[0]), select(source)))
 
 
 def _read_values(record_type: RecordType, record: StoredRecord) -> Values:
     return {name: getattr(record, name) for name in _DEFAULT_VALUES[record_type]}
-
-
-def _to_json(value: object) -> object:
-    if value == "":
-        return None
-    return str(value) if isinstance(value, date | UUID) else value

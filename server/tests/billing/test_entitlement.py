@@ -117,6 +117,25 @@ def test_store_outage_at_renewal_is_retryable_and_not_a_lapse(store, phone, sign
         assert get_error(sign_in().post("/sync", json=build_sync_request())) == (503, "unavailable")
 
 
+def test_valid_purchase_needs_no_recheck_of_a_lapsed_one(store, phone, sign_in):
+    store.verify_token.return_value = build_purchase(300, "second")
+    phone.purchase()
+
+    with advance_time(days=100):
+        assert sign_in().get_plan() == "premium"
+
+    store.fetch_purchase.assert_not_called()
+
+
+def test_renewal_is_found_when_the_recheck_of_another_purchase_fails(store, phone, sign_in):
+    store.verify_token.return_value = build_purchase(30, "second")
+    phone.purchase()
+    store.fetch_purchase.side_effect = [StoreUnavailableError(Store.GOOGLE), build_purchase(60)]
+
+    with advance_time(days=31):
+        assert sign_in().get_plan() == "premium"
+
+
 @pytest.mark.parametrize(
     ("store_answer", "expected_plan"),
     [
@@ -144,6 +163,31 @@ def test_replaced_purchase_stops_granting_its_plan(store, phone, sign_in):
     store.verify_token.return_value = build_purchase(30, "second", replaced_purchase_id="first")
 
     sign_in("bruno@example.com").purchase()
+
+    assert phone.get_plan() == "free"
+
+
+def test_replaced_purchase_cannot_be_registered_after_its_replacement(store, sign_in):
+    store.verify_token.side_effect = [build_purchase(30, "second", "first"), build_purchase(30)]
+    sign_in().purchase()
+
+    assert get_error(sign_in("bruno@example.com").purchase()) == (409, "purchase_in_use")
+
+
+def test_pending_replacement_leaves_the_old_purchase_in_force(store, phone, sign_in):
+    store.verify_token.return_value = build_purchase(None, "second", "first")
+
+    sign_in("bruno@example.com").purchase()
+
+    assert phone.get_plan() == "premium"
+
+
+def test_recheck_finds_that_a_pending_replacement_took_effect(app, store, phone, sign_in):
+    store.verify_token.return_value = build_purchase(None, "second", "first")
+    sign_in("bruno@example.com").purchase()
+    store.fetch_purchase.return_value = build_purchase(30, "second", "first")
+
+    run_recheck(app)
 
     assert phone.get_plan() == "free"
 
