@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { AccessibilityInfo } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 
@@ -9,6 +9,7 @@ import { radii, spacing } from "../theme/tokens";
 
 import { Icon } from "./Icon";
 import { Text } from "./Text";
+import { Touchable } from "./Touchable";
 
 type ToastType = "success" | "error";
 
@@ -31,7 +32,11 @@ function ToastMessage({
 }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.toast, layout.row]}>
+    <Touchable
+      role="alert"
+      onPress={() => Toast.hide()}
+      style={[styles.toast, layout.row]}
+    >
       <Icon
         name={type === "success" ? "check-circle" : "alert-circle"}
         color="background"
@@ -40,7 +45,7 @@ function ToastMessage({
       <Text color="background" style={layout.grow}>
         {message}
       </Text>
-    </View>
+    </Touchable>
   );
 }
 
@@ -60,7 +65,6 @@ export function showToast(message: string, type: ToastType = "success"): void {
     type,
     text1: message,
     visibilityTime: type === "error" ? 5000 : 2500,
-    onPress: () => Toast.hide(),
   });
   AccessibilityInfo.announceForAccessibility(message);
 }
