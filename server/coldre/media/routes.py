@@ -12,7 +12,7 @@ from coldre.billing.service import require_paid_plan
 from coldre.extensions import db
 from coldre.media.files import MAX_MEDIA_BYTES, SHA256_PATTERN, receive_upload
 from coldre.media.models import Media
-from coldre.media.service import store_media
+from coldre.media.service import release_missing_media, store_media
 from coldre.media.storage import get_storage
 from coldre.schemas import ApiSchema
 
@@ -57,7 +57,11 @@ def download_media(sha256: str) -> Response:
         raise NotFound
     media = db.session.scalar(select(Media).filter_by(user_id=user.id, sha256=sha256))
     db.session.close()
-    if media is None or (chunks := get_storage().read_object(media.object_key)) is None:
+    if media is None:
+        raise NotFound
+    chunks = get_storage().read_object(media.object_key)
+    if chunks is None:
+        release_missing_media(user.id, media.object_key)
         raise NotFound
     return Response(
         chunks,

@@ -42,6 +42,22 @@ def store_media(user_id: UUID, session_id: UUID, upload: Upload) -> None:
         emit_event(Event.RECORDS_CHANGED, [user_id], excluded_session_id=session_id)
 
 
+def release_missing_media(user_id: UUID, object_key: str) -> None:
+    """Clear the `remoteKey` of a lost object, so that a device with the file uploads it again."""
+    state = lock_state(user_id)
+    # No row matches when a concurrent upload has replaced the object.
+    sha256 = db.session.scalar(
+        update(Media)
+        .filter_by(user_id=user_id, object_key=object_key)
+        .values(user_id=None)
+        .returning(Media.sha256)
+    )
+    has_changed_records = sha256 is not None and update_remote_keys(state, sha256, remote_key=None)
+    db.session.commit()
+    if has_changed_records:
+        emit_event(Event.RECORDS_CHANGED, [user_id])
+
+
 def _check_quota(user_id: UUID, upload: Upload) -> None:
     quota_bytes = current_app.config["MEDIA_QUOTA_BYTES"]
     used_bytes = db.session.scalar(

@@ -110,6 +110,41 @@ def test_upload_does_not_win_over_an_earlier_offline_deletion(phone, second_phon
     assert second_phone.sync(attachments=[tombstone])["attachments"] == [tombstone]
 
 
+@pytest.fixture
+def cursor_before_object_loss(app, phone, list_object_keys):
+    phone.upload()
+    cursor = phone.sync(attachments=[build_attachment()])["cursor"]
+    app.extensions["object_storage"].delete_object(*list_object_keys(phone))
+    return cursor
+
+
+def test_download_of_a_missing_object_clears_the_remote_key(phone, cursor_before_object_loss):
+    assert get_error(phone.download()) == (404, "not_found")
+    assert phone.sync(cursor_before_object_loss)["attachments"][0]["remoteKey"] is None
+
+
+def test_new_attachment_gets_no_remote_key_for_a_missing_object(phone, cursor_before_object_loss):
+    phone.download()
+
+    response = phone.sync(attachments=[build_attachment()])
+
+    assert [attachment["remoteKey"] for attachment in response["attachments"]] == [None, None]
+
+
+def test_upload_during_a_download_keeps_the_remote_key(app, phone, second_phone, monkeypatch):
+    remote_key = phone.upload().json["remoteKey"]
+    phone.sync(attachments=[build_attachment()])
+
+    def replace_object(_key):
+        with app.app_context():
+            second_phone.upload()
+
+    monkeypatch.setattr(app.extensions["object_storage"], "read_object", replace_object)
+
+    assert phone.download().status_code == 404
+    assert phone.sync()["attachments"][0]["remoteKey"] == remote_key
+
+
 def test_other_user_cannot_download_by_hash(phone, other_user):
     phone.upload()
 
