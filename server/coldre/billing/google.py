@@ -27,8 +27,9 @@ ACCESS_STATES = {
     "SUBSCRIPTION_STATE_CANCELED",
     "SUBSCRIPTION_STATE_IN_GRACE_PERIOD",
 }
-# Not 404, which Google also answers for an unknown package: that must not end every plan.
-INVALID_TOKEN_STATUSES = {HTTPStatus.BAD_REQUEST, HTTPStatus.GONE}
+INVALID_TOKEN_STATUSES = {HTTPStatus.BAD_REQUEST, HTTPStatus.NOT_FOUND, HTTPStatus.GONE}
+# Google also answers 404 for an unknown package, which must not end every plan.
+UNKNOWN_PACKAGE_REASON = b"applicationNotFound"
 
 
 class GoogleVerifier:
@@ -51,7 +52,8 @@ class GoogleVerifier:
         try:
             subscription = request.execute(http=self._create_http())
         except HttpError as error:
-            if error.status_code in INVALID_TOKEN_STATUSES:
+            is_unknown_package = UNKNOWN_PACKAGE_REASON in error.content
+            if error.status_code in INVALID_TOKEN_STATUSES and not is_unknown_package:
                 raise InvalidPurchaseError("Google does not know purchaseToken.") from error
             raise StoreUnavailableError(Store.GOOGLE) from error
         except (GoogleAuthError, HttpLib2Error, OSError) as error:

@@ -1,6 +1,7 @@
 from dataclasses import dataclass
 from datetime import datetime
 from http import HTTPStatus
+from uuid import UUID
 
 from flask import current_app
 from sqlalchemy import bindparam, select, update
@@ -13,13 +14,20 @@ from coldre.billing.verifier import (
     PurchaseVerifiers,
     Store,
     StorePurchase,
+    StoreUnavailableError,
 )
 from coldre.clock import get_current_time
 from coldre.clubs.memberships import has_active_membership
 from coldre.errors import ApiError, ErrorCode
 from coldre.extensions import db
 
-SELECT_USER_PURCHASES = select(Purchase).filter_by(user_id=bindparam("user_id"), is_replaced=False)
+# Built once, and without ORM objects: it runs on every sync and media request.
+SELECT_VALID_PURCHASES = (
+    select(Purchase.product_id, Purchase.expires_at)
+    .filter_by(user_id=bindparam("user_id"), is_replaced=False)
+    .where(Purchase.expires_at > bindparam("now"))
+    .order_by(Purchase.expires_at.desc())
+)
 
 
 @dataclass(frozen=True)
@@ -30,20 +38,39 @@ class Entitlement:
 
 def get_entitlement(user: User) -> Entitlement:
     """Run the billing check: find the longest-lasting plan that `user` qualifies for now."""
-    purchases = db.session.scalars(SELECT_USER_PURCHASES, {"user_id": user.id}).all()
-    for purchase in purchases:
-        # A renewal must not read as a lapse until the periodic recheck finds it.
-        if purchase.checked_at < purchase.expires_at <= get_current_time():
-            recheck_purchase(purchase)
+    return (
+        _find_entitlement(user) or _find_renewed_entitlement(user) or Entitlement(Plan.FREE, None)
+    )
 
-    now = get_current_time()
-    for purchase in sorted(purchases, key=lambda purchase: purchase.expires_at, reverse=True):
-        plan = PLAN_BY_PRODUCT_ID.get(purchase.product_id)
-        if plan is None or purchase.expires_at <= now:
-            continue
-        if plan is Plan.PREMIUM or has_active_membership(user.email):
-            return Entitlement(plan, purchase.expires_at)
-    return Entitlement(Plan.FREE, None)
+
+def _find_entitlement(user: User) -> Entitlement | None:
+    parameters = {"user_id": user.id, "now": get_current_time()}
+    purchases = db.session.connection().execute(SELECT_VALID_PURCHASES, parameters).all()
+    for product_id, expires_at in purchases:
+        plan = PLAN_BY_PRODUCT_ID.get(product_id)
+        if plan is Plan.PREMIUM or (plan is Plan.PARTNER and has_active_membership(user.email)):
+            return Entitlement(plan, expires_at)
+    return None
+
+
+def _find_renewed_entitlement(user: User) -> Entitlement | None:
+    """Recheck the purchases that expired since their last check: a renewal is not a lapse."""
+    purchases = db.session.scalars(
+        select(Purchase)
+        .filter_by(user_id=user.id, is_replaced=False)
+        .where(Purchase.checked_at < Purchase.expires_at, Purchase.expires_at <= get_current_time())
+    ).all()
+    store_error = None
+    for purchase in purchases:
+        try:
+            recheck_purchase(purchase)
+        except StoreUnavailableError as error:
+            store_error = error
+    # Also without purchases: a concurrent request may have stored the renewal.
+    entitlement = _find_entitlement(user)
+    if entitlement is None and store_error:
+        raise store_error
+    return entitlement
 
 
 def require_paid_plan(user: User) -> Entitlement:
@@ -78,33 +105,54 @@ def register_purchase(user: User, store: Store, purchase_token: str) -> None:
             ErrorCode.PURCHASE_IN_USE,
             "The purchase belongs to another account.",
         )
-    # A pending replacement has no expiry yet, and leaves the old purchase in force.
-    if verified.replaced_purchase_id and verified.expires_at:
-        db.session.execute(
-            update(Purchase)
-            .filter_by(store=store, purchase_id=verified.replaced_purchase_id)
-            .values(is_replaced=True)
-        )
+    _mark_replaced_purchase(user.id, store, verified)
     db.session.commit()
 
 
 def recheck_purchase(purchase: Purchase) -> None:
     """Store the renewal, expiry or refund of `purchase`, and commit."""
     now = get_current_time()
+    store = Store(purchase.store)
     try:
-        verified = _get_verifiers()[Store(purchase.store)].fetch_purchase(purchase.lookup_key)
+        verified = _get_verifiers()[store].fetch_purchase(purchase.lookup_key)
     except InvalidPurchaseError:
         verified = StorePurchase(
             purchase.purchase_id, purchase.lookup_key, purchase.product_id, None
         )
     # Keeping the first time at which access ended lets the periodic recheck give up eventually.
     state = _build_state(verified, default_expiry=min(purchase.expires_at, now))
-    db.session.execute(
+    # No row matches when the account was deleted during the request to the store.
+    user_id = db.session.scalar(
         update(Purchase)
-        .filter_by(store=purchase.store, purchase_id=purchase.purchase_id)
+        .filter_by(store=store, purchase_id=purchase.purchase_id)
         .values(state)
+        .returning(Purchase.user_id)
     )
+    if user_id:
+        _mark_replaced_purchase(user_id, store, verified)
     db.session.commit()
+
+
+def _mark_replaced_purchase(user_id: UUID, store: Store, replacement: StorePurchase) -> None:
+    """Mark the purchase that `replacement` replaces, also if no account has registered it yet."""
+    # A pending replacement has no expiry yet, and leaves the old purchase in force.
+    if not (replacement.replaced_purchase_id and replacement.expires_at):
+        return
+    now = get_current_time()
+    db.session.execute(
+        insert(Purchase)
+        .values(
+            store=store,
+            purchase_id=replacement.replaced_purchase_id,
+            user_id=user_id,
+            lookup_key=replacement.replaced_purchase_id,
+            product_id=replacement.product_id,
+            expires_at=now,
+            checked_at=now,
+            is_replaced=True,
+        )
+        .on_conflict_do_update(index_elements=["store", "purchase_id"], set_={"is_replaced": True})
+    )
 
 
 def _build_state(verified: StorePurchase, default_expiry: datetime) -> dict[str, object]:

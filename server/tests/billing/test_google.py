@@ -61,12 +61,19 @@ def test_linked_token_is_the_replaced_purchase():
     ("status", "expected_error"),
     [
         (400, InvalidPurchaseError),
+        (404, InvalidPurchaseError),
         (410, InvalidPurchaseError),
         (401, StoreUnavailableError),
-        (404, StoreUnavailableError),
         (503, StoreUnavailableError),
     ],
 )
 def test_only_a_refused_token_is_invalid(status, expected_error):
     with pytest.raises(expected_error):
         verify(create_http(status))
+
+
+def test_unknown_package_does_not_invalidate_the_token():
+    error = {"code": 404, "errors": [{"domain": "global", "reason": "applicationNotFound"}]}
+
+    with pytest.raises(StoreUnavailableError):
+        verify(create_http(404, error=error))
