@@ -4,6 +4,7 @@ import logging
 import re
 import time
 import traceback
+import warnings
 from uuid import uuid4
 
 import structlog
@@ -27,6 +28,7 @@ def configure_logging(level: int = logging.INFO) -> None:
     handler.setFormatter(create_formatter())
     logging.basicConfig(handlers=[handler], level=logging.WARNING, force=True)
     logging.getLogger("coldre").setLevel(level)
+    warnings.showwarning = _log_warning  # type: ignore[assignment]  # Called with positional arguments only.
 
 
 def create_formatter() -> logging.Formatter:
@@ -69,6 +71,13 @@ def _log_request(response: Response) -> Response:
     )
     response.headers[REQUEST_ID_HEADER] = g.request_id
     return response
+
+
+def _log_warning(
+    _message: object, category: type[Warning], filename: str, line_number: int, *_details: object
+) -> None:
+    """Log a warning's category and origin. Its message can quote a spreadsheet's cell."""
+    logger.warning("python_warning", category=category.__name__, origin=f"{filename}:{line_number}")
 
 
 def _describe_exception(_logger: object, _method: str, event: EventDict) -> EventDict:

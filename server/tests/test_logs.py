@@ -1,5 +1,6 @@
 import json
 import logging
+import warnings
 from io import StringIO
 from unittest.mock import patch
 
@@ -71,4 +72,11 @@ def test_library_message_is_logged_without_its_arguments(log_stream):
     logging.getLogger("celery").error("Recipient %s refused", EMAIL)
 
     assert parse_entries(log_stream)[0]["event"] == "Recipient %s refused"
+    assert EMAIL not in log_stream.getvalue()
+
+
+def test_python_warning_is_logged_by_category_without_its_message(log_stream):
+    warnings.warn(f"Cell A1 has the value {EMAIL}", UserWarning, stacklevel=1)
+
+    assert parse_entries(log_stream)[0]["category"] == "UserWarning"
     assert EMAIL not in log_stream.getvalue()
