@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 import socketio
 
@@ -20,6 +22,7 @@ def connect(app, server_url):
         )
         client.on("*", events.append)
         client.on("connect_error", lambda error: events.append(error["message"]))
+        client.on("disconnect", events.append)
         clients.append(client)
         client.connect(server_url, auth={"token": token}, transports=["websocket"], wait=False)
         wait_until(lambda: client.namespaces or events)
@@ -85,6 +88,14 @@ def test_open_socket_gets_nothing_after_sign_out(app, connect, phone, second_pho
 
     wait_until(lambda: events)
     assert signed_out_events == []
+
+
+def test_socket_is_disconnected_when_its_token_expires(app, connect, sign_in, monkeypatch):
+    monkeypatch.setitem(app.config, "JWT_ACCESS_TOKEN_EXPIRES", timedelta(seconds=3))
+
+    events = connect(sign_in().access_token)
+
+    wait_until(lambda: events == ["server disconnect"])
 
 
 @pytest.mark.parametrize("token", [None, "nonsense", {"not": "text"}])

@@ -1,6 +1,9 @@
 """The Socket.IO server. Events carry no data: they tell a device what to fetch over HTTP."""
 
-from flask import Flask
+import time
+from threading import Timer
+
+from flask import Flask, request, session
 from flask_jwt_extended import decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from flask_socketio import ConnectionRefusedError as SocketRefusedError
@@ -34,6 +37,7 @@ def init_events(app: Flask) -> None:
         ),
     )
     socketio.on_event("connect", _authenticate_connection)
+    socketio.on_event("disconnect", _cancel_disconnection)
 
 
 def _authenticate_connection(auth: object = None) -> None:
@@ -45,3 +49,18 @@ def _authenticate_connection(auth: object = None) -> None:
     if claims["type"] != "access" or find_token_user(None, claims) is None:
         raise SocketRefusedError(ErrorCode.UNAUTHORIZED)
     join_room(claims["sid"])
+    _schedule_disconnection(claims["exp"] - time.time())
+
+
+def _schedule_disconnection(delay_seconds: float) -> None:
+    """Disconnect when the token expires. The app reconnects, unless its session was revoked."""
+    socket_id = request.sid  # type: ignore[attr-defined]  # Flask-SocketIO sets it.
+    timer = Timer(delay_seconds, socketio.server.disconnect, [socket_id], {"ignore_queue": True})
+    timer.daemon = True
+    timer.start()
+    # Flask-SocketIO keeps one in-memory session for each connection.
+    session["disconnection_timer"] = timer
+
+
+def _cancel_disconnection(_reason: str) -> None:
+    session["disconnection_timer"].cancel()
