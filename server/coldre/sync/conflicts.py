@@ -26,8 +26,12 @@ def resolve_conflict(
             updated_at=min(incoming.updated_at, now), undone_deletion_at=stored.updated_at
         )
 
-    wins = _wins_as_restore(stored, incoming, now) if is_restored else _wins(stored, incoming)
-    if not wins:
+    is_winner = (
+        _is_winning_restore(stored, incoming, now)
+        if is_restored
+        else _is_winning_edit(stored, incoming)
+    )
+    if not is_winner:
         return None
     # Two clamped edits within one millisecond must keep their order.
     latest_time = max(now, stored.updated_at + MILLISECOND)
@@ -37,7 +41,7 @@ def resolve_conflict(
     )
 
 
-def _wins(stored: Version, incoming: Version) -> bool:
+def _is_winning_edit(stored: Version, incoming: Version) -> bool:
     if _is_undone_deletion(stored, incoming):
         return False
     # The user's edit or deletion outranks the club's data, in whichever order they arrive.
@@ -46,7 +50,7 @@ def _wins(stored: Version, incoming: Version) -> bool:
     return incoming.updated_at > stored.updated_at
 
 
-def _wins_as_restore(stored: Version, incoming: Version, now: datetime) -> bool:
+def _is_winning_restore(stored: Version, incoming: Version, now: datetime) -> bool:
     if incoming.is_from_club and not stored.is_from_club:
         return False
     # A future time says nothing about the age of a backup's record.

@@ -55,6 +55,12 @@ class Record(Base):
 
 
 class ReceivedChange(Base):
+    """The id of a change that was received, kept until the account is deleted.
+
+    A device can retry after any time offline, and a restore or a clamped edit that was applied a
+    second time would win over newer changes.
+    """
+
     __tablename__ = "received_changes"
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), primary_key=True)

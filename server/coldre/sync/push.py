@@ -1,8 +1,6 @@
 """Applies a batch of changes with a fixed number of SQL statements."""
 
-import json
 from collections.abc import Iterable, Sequence
-from datetime import date, datetime
 from typing import Any, NamedTuple
 from uuid import UUID
 
@@ -10,10 +8,11 @@ import orjson
 from sqlalchemy import ColumnElement, Text, Uuid, any_, cast, func, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY, JSON, insert
 
-from coldre.clock import format_instant, get_current_time
+from coldre.clock import get_current_time
 from coldre.extensions import db
 from coldre.media.models import Media
 from coldre.sync.conflicts import Version, resolve_conflict
+from coldre.sync.encoding import encode_record
 from coldre.sync.models import ReceivedChange, Record, SyncState
 
 # A collection's name and a record's id.
@@ -50,7 +49,7 @@ def apply_changes(state: SyncState, changes: Sequence[Change]) -> dict[RecordKey
     rows = []
     for key, record in winners.items():
         state.revision += 1
-        bodies[key] = _encode_record(record)
+        bodies[key] = encode_record(record)
         rows.append(
             {
                 "user_id": state.user_id,
@@ -130,11 +129,3 @@ def upsert_records(rows: list[dict[str, Any]]) -> None:
 
 def _bind_uuids(values: Iterable[str]) -> ColumnElement[Any]:
     return cast(func.string_to_array(",".join(values), ","), ARRAY(Uuid))
-
-
-def _format_temporal(value: date) -> str:
-    return format_instant(value) if isinstance(value, datetime) else value.isoformat()
-
-
-# ASCII escapes let PostgreSQL store any text that a device can hold, NUL included.
-_encode_record = json.JSONEncoder(separators=(",", ":"), default=_format_temporal).encode

@@ -3,6 +3,7 @@ import json
 from sqlalchemy import select
 
 from coldre.extensions import db
+from coldre.sync.encoding import encode_record
 from coldre.sync.models import Record, SyncState
 
 
@@ -20,5 +21,5 @@ def update_remote_keys(state: SyncState, sha256: str, remote_key: str | None) ->
         if attachment["remoteKey"] != remote_key:
             state.revision += 1
             record.revision = state.revision
-            record.body = json.dumps({**attachment, "remoteKey": remote_key})
+            record.body = encode_record({**attachment, "remoteKey": remote_key})
     return state.revision > initial_revision

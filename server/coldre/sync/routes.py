@@ -25,7 +25,7 @@ response_schema = SyncResponseSchema()
 @blueprint.doc(operationId="sync")
 @blueprint.arguments(request_schema)
 @blueprint.response(200, response_schema)
-def sync(body: dict[str, Any]) -> Response:
+def exchange_changes(body: dict[str, Any]) -> Response:
     """Push up to 500 changes and pull up to 500 records.
 
     A 200 acknowledges every change. It holds the stored record of each valid change, whether
