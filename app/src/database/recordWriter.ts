@@ -25,7 +25,7 @@ export interface RecordWriter {
   /** `revision` increments after every commit. */
   store: StoreApi<{ revision: number }>;
   /** Saves the user's edit: stamps it, marks it manual, queues it for sync and commits it. */
-  edit(getEdits: () => RecordEdits): Promise<void>;
+  saveEdits(getEdits: () => RecordEdits): Promise<void>;
   /** Runs `task` with no edit in progress, so that the sync queue and the records agree. Not reentrant. */
   runExclusive<Result>(
     task: (committer: RecordCommitter) => Result | Promise<Result>,
@@ -48,7 +48,7 @@ export function createRecordWriter({
   const mutex = new Mutex();
   const store = createStore(() => ({ revision: 0 }));
 
-  function commit(write: () => void): void {
+  function commitWrite(write: () => void): void {
     const previousPaths = repository.listLocalPaths();
     write();
     // The commit stands from here on, so neither step may report it as failed.
@@ -68,7 +68,7 @@ export function createRecordWriter({
   }
 
   /** Stamps later than the stored version, so that an edit wins even on a clock that is behind. */
-  function stamp<Row extends SyncedRecord>(
+  function stampRows<Row extends SyncedRecord>(
     table: RecordTable<Row>,
     rows: Unstamped<Row>[] = [],
   ) {
@@ -89,21 +89,23 @@ export function createRecordWriter({
   });
 
   const committer: RecordCommitter = {
-    upsert: (records) => commit(() => repository.upsert(records)),
-    replaceAll: (records) => commit(() => repository.replaceAll(records)),
+    upsert: (records) => commitWrite(() => repository.upsert(records)),
+    replaceAll: (records) => commitWrite(() => repository.replaceAll(records)),
   };
 
   return {
     store,
-    edit: (getEdits) =>
+    saveEdits: (getEdits) =>
       mutex.runExclusive(async () => {
         const edits = getEdits();
         const records = createRecordSet({
-          firearms: stamp(repository.firearms, edits.firearms).map(markManual),
-          documents: stamp(repository.documents, edits.documents).map(
+          firearms: stampRows(repository.firearms, edits.firearms).map(
             markManual,
           ),
-          attachments: stamp(repository.attachments, edits.attachments),
+          documents: stampRows(repository.documents, edits.documents).map(
+            markManual,
+          ),
+          attachments: stampRows(repository.attachments, edits.attachments),
         });
         // Queue first: a crash in between leaves a redundant entry, never an unsynced edit.
         await changeQueue.enqueue(records);

@@ -1,5 +1,5 @@
 /** A copy of the chosen file in the cache. The caller removes it. */
-export interface PickedFile {
+export interface ChosenFile {
   uri: string;
   name: string;
 }
@@ -7,11 +7,11 @@ export interface PickedFile {
 /** Each picker resolves to null when the user cancels. */
 export interface FilePicker {
   /** Files, filtered to PDFs and images. */
-  pickDocument(): Promise<PickedFile | null>;
+  pickDocument(): Promise<ChosenFile | null>;
   /** Files, unfiltered. */
-  pickAnyFile(): Promise<PickedFile | null>;
+  pickAnyFile(): Promise<ChosenFile | null>;
   /** Gallery. */
-  pickImage(): Promise<PickedFile | null>;
+  pickImage(): Promise<ChosenFile | null>;
   /** Removes the copies that a picker or the image encoder left in the cache when the process died. */
   removeAbandonedCopies(): void;
 }

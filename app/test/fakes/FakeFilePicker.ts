@@ -1,4 +1,4 @@
-import type { FilePicker, PickedFile } from "@/platform/filePicker";
+import type { FilePicker, ChosenFile } from "@/platform/filePicker";
 
 import type { FakeFileStore } from "./FakeFileStore";
 
@@ -24,15 +24,15 @@ export class FakeFilePicker implements FilePicker {
     return resolve;
   }
 
-  pickDocument(): Promise<PickedFile | null> {
+  pickDocument(): Promise<ChosenFile | null> {
     return this.pick("document");
   }
 
-  pickAnyFile(): Promise<PickedFile | null> {
+  pickAnyFile(): Promise<ChosenFile | null> {
     return this.pick("anyFile");
   }
 
-  pickImage(): Promise<PickedFile | null> {
+  pickImage(): Promise<ChosenFile | null> {
     return this.pick("image");
   }
 

@@ -78,7 +78,7 @@ describe("two phones of one account", () => {
     const [first, second] = await createPhonePair();
     for (const phone of [first, second]) {
       const documents = Array.from({ length: 600 }, () => buildDocument());
-      await phone.services.recordWriter.edit(() => ({ documents }));
+      await phone.services.recordWriter.saveEdits(() => ({ documents }));
     }
 
     await syncInOrder(first, second, first);

@@ -42,7 +42,7 @@ export async function seedPhone<Result>(
     throw new Error(`Launch needs recovery: ${launch.cause}`);
   await launch.services.pin.setPin(PIN);
   const result = await seed?.(launch.services);
-  await launch.services.reminders.reconcile();
+  await launch.services.reminders.reconcileSchedule();
   launch.stop();
   return result;
 }

@@ -1,9 +1,9 @@
-import type { FilePicker, PickedFile } from "@/platform/filePicker";
+import type { FilePicker, ChosenFile } from "@/platform/filePicker";
 
 import type { BrowserFileStore } from "./BrowserFileStore";
 
 export function createFilePicker(fileStore: BrowserFileStore): FilePicker {
-  async function pickFile(accept: string): Promise<PickedFile | null> {
+  async function pickFile(accept: string): Promise<ChosenFile | null> {
     const input = Object.assign(document.createElement("input"), {
       type: "file",
       accept,

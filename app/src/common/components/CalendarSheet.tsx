@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { ThemeProvider, useTheme } from "react-native-paper";
 import {
   Calendar,
   enGB,
@@ -40,20 +41,31 @@ export function CalendarSheet({
   ...sheetProps
 }: Props): ReactNode {
   const { i18n } = useTranslation();
+  const paperTheme = useTheme();
+  // The library fades its month and weekday labels, so they start from the strongest text colour.
+  const calendarTheme = {
+    ...paperTheme,
+    colors: {
+      ...paperTheme.colors,
+      onSurfaceVariant: paperTheme.colors.onSurface,
+    },
+  };
   return (
     <ListSheet {...sheetProps}>
       <View testID="calendar" style={styles.calendar}>
-        <Calendar
-          mode="single"
-          locale={i18n.language}
-          date={date ? toLocalTime(date) : undefined}
-          startYear={1950}
-          endYear={2100}
-          onChange={({ date: picked }) => {
-            if (picked) onPick(toCalendarDate(picked));
-            sheetProps.onDismiss();
-          }}
-        />
+        <ThemeProvider theme={calendarTheme}>
+          <Calendar
+            mode="single"
+            locale={i18n.language}
+            date={date ? toLocalTime(date) : undefined}
+            startYear={1950}
+            endYear={2100}
+            onChange={({ date: picked }) => {
+              if (picked) onPick(toCalendarDate(picked));
+              sheetProps.onDismiss();
+            }}
+          />
+        </ThemeProvider>
       </View>
     </ListSheet>
   );

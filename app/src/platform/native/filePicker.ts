@@ -1,7 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { launchImageLibraryAsync } from "expo-image-picker";
 
-import type { FilePicker, PickedFile } from "../filePicker";
+import type { FilePicker, ChosenFile } from "../filePicker";
 import type { FileStore } from "../fileStore";
 
 import { runDiskWrite } from "./diskSpace";
@@ -9,7 +9,7 @@ import { runDiskWrite } from "./diskSpace";
 /** Where each library writes its copies, on both platforms. */
 const CACHE_DIRECTORIES = ["DocumentPicker", "ImagePicker", "ImageManipulator"];
 
-async function pickFile(type: string[]): Promise<PickedFile | null> {
+async function pickFile(type: string[]): Promise<ChosenFile | null> {
   const { assets } = await runDiskWrite(() => getDocumentAsync({ type }));
   const asset = assets?.[0];
   return asset ? { uri: asset.uri, name: asset.name } : null;

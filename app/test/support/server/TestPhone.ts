@@ -161,7 +161,7 @@ export class TestPhone {
   }
 
   editDocument(id: string, fields: Partial<DocumentFields>): Promise<void> {
-    return this.services.recordWriter.edit(() => ({ documents: [{ ...this.getDocument(id), ...fields }] }));
+    return this.services.recordWriter.saveEdits(() => ({ documents: [{ ...this.getDocument(id), ...fields }] }));
   }
 
   deleteDocument(id: string): Promise<void> {

@@ -2,7 +2,7 @@ import { readFile } from "@/common/crypto/fileStreams";
 import { logFailure } from "@/common/logging";
 import type { RecordRepository } from "@/database/recordRepository";
 import type { LockService } from "@/features/lock/services/lockService";
-import type { PickedFile } from "@/platform/filePicker";
+import type { ChosenFile } from "@/platform/filePicker";
 import { DiskFullError } from "@/platform/fileStore";
 import type { Platform } from "@/platform/platform";
 
@@ -49,7 +49,7 @@ export function createAttachmentImporter({
   repository,
 }: Dependencies): AttachmentImporter {
   async function storeFile(
-    { uri, name }: PickedFile,
+    { uri, name }: ChosenFile,
     mime: AttachmentMime,
   ): Promise<ImportResult> {
     const reader = fileStore.openReader(uri);
@@ -70,7 +70,7 @@ export function createAttachmentImporter({
   }
 
   /** Re-encodes even a small image, because that removes its location metadata. */
-  async function storeImage({ uri, name }: PickedFile): Promise<ImportResult> {
+  async function storeImage({ uri, name }: ChosenFile): Promise<ImportResult> {
     const jpegUri = await imageEncoder.encodeJpeg(uri, MAX_IMAGE_SIDE_PX);
     try {
       return await storeFile({ uri: jpegUri, name }, "jpeg");
@@ -79,7 +79,7 @@ export function createAttachmentImporter({
     }
   }
 
-  async function storePickedFile(picked: PickedFile): Promise<ImportResult> {
+  async function storePickedFile(picked: ChosenFile): Promise<ImportResult> {
     try {
       const firstBytes = await readFile(fileStore, picked.uri, (source) =>
         source.read(SIGNATURE_BYTE_COUNT),

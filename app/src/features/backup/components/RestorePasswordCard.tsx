@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/common/components/Button";
 import { runInBackground } from "@/common/logging";
-import type { PickedFile } from "@/platform/filePicker";
+import type { ChosenFile } from "@/platform/filePicker";
 
 import { restoreFormSchema } from "../domain/passwordForms";
 import type { RestoreFlow } from "../hooks/useRestore";
@@ -16,7 +16,7 @@ import { SectionCard } from "./SectionCard";
 import { TaskProgress } from "./TaskProgress";
 
 interface Props {
-  file: PickedFile;
+  file: ChosenFile;
   flow: RestoreFlow;
 }
 

@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import { useServices } from "@/app/ServicesContext";
 import { DamagedFileError } from "@/common/crypto/byteStream";
 import { logFailure, runInBackground } from "@/common/logging";
-import type { PickedFile } from "@/platform/filePicker";
+import type { ChosenFile } from "@/platform/filePicker";
 import { DiskFullError } from "@/platform/fileStore";
 
 import { NewerFormatError } from "../services/backupFormat";
@@ -15,12 +15,12 @@ type RestoreError =
   "damaged" | "newerFormat" | "diskFull" | "pickFailed" | "failed";
 
 export interface RestoreFlow {
-  file: PickedFile | null;
+  file: ChosenFile | null;
   staged: StagedRestore | null;
   error: RestoreError | null;
   percent: number | null;
   pickFile: () => Promise<void>;
-  stageFile: (file: PickedFile, password: string) => Promise<void>;
+  stageFile: (file: ChosenFile, password: string) => Promise<void>;
   /** Resolves to whether the records were replaced. */
   commitStaged: (staged: StagedRestore) => Promise<boolean>;
   /** Returns to the password step. */
@@ -38,7 +38,7 @@ function classifyError(error: unknown): RestoreError {
 export function useRestore(): RestoreFlow {
   const { backup, lock, platform } = useServices();
   const { percent, runTask, cancelTask } = useCancellableTask();
-  const [file, setFile] = useState<PickedFile | null>(null);
+  const [file, setFile] = useState<ChosenFile | null>(null);
   const [staged, setStaged] = useState<StagedRestore | null>(null);
   const [error, setError] = useState<RestoreError | null>(null);
 
@@ -65,7 +65,7 @@ export function useRestore(): RestoreFlow {
   }
 
   async function stageFile(
-    { uri }: PickedFile,
+    { uri }: ChosenFile,
     password: string,
   ): Promise<void> {
     setError(null);

@@ -19,7 +19,7 @@ async function createTarget() {
   const platform = { ...createFakePlatform(), cryptography };
   const phone = await startPhone(platform);
   const { firearm } = await saveCollection(phone, "OLD1");
-  await phone.recordWriter.edit(() => ({ firearms: [firearm] }));
+  await phone.recordWriter.saveEdits(() => ({ firearms: [firearm] }));
   const injector = new FaultInjector(platform);
   return { phone: await startPhone(platform), injector, editedId: firearm.id };
 }

@@ -13,7 +13,7 @@ export function NotificationOffer(): ReactNode {
     await lock.runExternalActivity(() =>
       platform.notifications.requestPermission(t("reminders.channelName")),
     );
-    await reminders.reconcile();
+    await reminders.reconcileSchedule();
   }
 
   return (

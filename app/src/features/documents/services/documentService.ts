@@ -109,15 +109,15 @@ export function createDocumentService({
   return {
     async saveDocument(input) {
       const documentId = input.original?.id ?? createId();
-      await recordWriter.edit(() => getSaveEdits(documentId, input));
+      await recordWriter.saveEdits(() => getSaveEdits(documentId, input));
       return documentId;
     },
     setArchived: (documentId, archived) =>
-      recordWriter.edit(() => ({
+      recordWriter.saveEdits(() => ({
         documents: getArchiveEdits([documentId], archived),
       })),
     deleteDocument: (document) =>
-      recordWriter.edit(() => ({
+      recordWriter.saveEdits(() => ({
         documents: [createDocumentTombstone(document)],
         attachments: repository
           .listAttachmentsOf(document.id)

@@ -72,7 +72,7 @@ export function createFirearmService({
   return {
     async saveFirearm({ original, fields, certificate }) {
       const id = original?.id ?? createId();
-      await recordWriter.edit(() => ({
+      await recordWriter.saveEdits(() => ({
         firearms: original
           ? applyChangedFields(repository.firearms.find(id), original, fields)
           : [createFirearm(id, fields)],
@@ -81,7 +81,7 @@ export function createFirearmService({
       return id;
     },
     deleteFirearm: (firearm) =>
-      recordWriter.edit(() => {
+      recordWriter.saveEdits(() => {
         const documents = repository.listDocumentsOf(firearm.id);
         const attachments = documents.flatMap(({ id }) =>
           repository.listAttachmentsOf(id),

@@ -27,7 +27,7 @@ export function ReminderBanner(): ReactNode {
   }
   const action = {
     label: t("common.retry"),
-    onPress: () => reminders.reconcile(),
+    onPress: () => reminders.reconcileSchedule(),
   };
   return (
     hasFailed && (

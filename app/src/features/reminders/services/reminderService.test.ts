@@ -27,7 +27,7 @@ function seedExpiries(dayCounts: number[]) {
     buildDocument({ expiryDate: getDateIn(dayCount) }),
   );
   return seedPhone(platform, (services: Services) =>
-    services.recordWriter.edit(() => ({ documents })),
+    services.recordWriter.saveEdits(() => ({ documents })),
   );
 }
 

@@ -35,7 +35,7 @@ export interface ReminderService {
     hasFailed: boolean;
   }>;
   /** Makes the phone's pending notifications match the collection. Never rejects. */
-  reconcile(): Promise<void>;
+  reconcileSchedule(): Promise<void>;
   start(): Unsubscribe;
 }
 
@@ -134,7 +134,7 @@ export function createReminderService({
     areAlarmsArmed = true;
   }
 
-  const reconcile = coalesceRuns(async () => {
+  const reconcileSchedule = coalesceRuns(async () => {
     try {
       await applySchedule();
       store.setState({ hasFailed: false });
@@ -146,9 +146,9 @@ export function createReminderService({
 
   return {
     store,
-    reconcile,
+    reconcileSchedule,
     start() {
-      const requestReconcile = () => void reconcile();
+      const requestReconcile = () => void reconcileSchedule();
       requestReconcile();
       return combineSubscriptions([
         collection.store.subscribe(requestReconcile),

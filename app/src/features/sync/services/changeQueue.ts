@@ -15,7 +15,7 @@ const CURSOR_KEY = "sync/cursor";
 /**
  * The records that the server has not acknowledged, and the pull cursor.
  * An entry names a record, and sync sends that record's current version, so a later change
- * replaces the entry. Write only inside RecordWriter's `edit` or `runExclusive`.
+ * replaces the entry. Write only inside RecordWriter's `saveEdits` or `runExclusive`.
  */
 export interface ChangeQueue {
   enqueue(records: RecordSet): Promise<void>;
