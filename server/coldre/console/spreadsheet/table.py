@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 from dataclasses import dataclass, field
+from functools import cache
 from itertools import islice
 
 from flask_babel import format_number
@@ -35,7 +36,9 @@ class Table:
 
 
 def find_table(raw_rows: Iterator[list[str]]) -> Table | None:
-    rows = enumerate(([_normalize_cell(cell) for cell in row] for row in raw_rows), start=1)
+    # Types, makes, calibres and dates repeat on most rows.
+    normalize_cell = cache(_normalize_cell)
+    rows = enumerate(([normalize_cell(cell) for cell in row] for row in raw_rows), start=1)
     for _row_number, headers in islice(rows, MAX_HEADER_ROW_NUMBER):
         if columns := match_header(headers):
             _reject_duplicate_columns(headers, columns)

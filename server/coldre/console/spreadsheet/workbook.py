@@ -111,8 +111,10 @@ def _format_cell(cell: _Cell) -> str:
         return value.date().isoformat()
     if isinstance(value, int | float) and not isinstance(value, bool):
         return _format_number(value, cell.number_format or "")
-    # Each _xHHHH_ escape is a UTF-16 code unit, so surrogate pairs must be joined.
-    return unescape(str(value)).encode("utf-16", "surrogatepass").decode("utf-16")
+    if isinstance(value, str) and "_x" in value:
+        # Each _xHHHH_ escape is a UTF-16 code unit, so surrogate pairs must be joined.
+        return unescape(value).encode("utf-16", "surrogatepass").decode("utf-16")
+    return str(value)
 
 
 def _format_number(value: float, number_format: str) -> str:
