@@ -1,4 +1,5 @@
 from datetime import datetime
+from typing import TYPE_CHECKING
 from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey
@@ -6,6 +7,10 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from coldre.clock import get_current_time
 from coldre.extensions import Base
+
+if TYPE_CHECKING:
+    from coldre.billing.models import Purchase
+    from coldre.sync.models import SyncState
 
 
 class User(Base):
@@ -15,6 +20,9 @@ class User(Base):
     # Verified, and normalized by `normalize_email`.
     email: Mapped[str] = mapped_column(unique=True)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    purchases: Mapped[list["Purchase"]] = relationship(viewonly=True)
+    sync_state: Mapped["SyncState | None"] = relationship(viewonly=True)
 
 
 class DeviceSession(Base):

@@ -1,6 +1,7 @@
 """Device sessions and their tokens."""
 
 from datetime import timedelta
+from functools import cache
 from http import HTTPStatus
 from typing import Any, TypedDict
 from uuid import UUID, uuid4
@@ -8,8 +9,9 @@ from uuid import UUID, uuid4
 from flask import Response
 from flask_jwt_extended import create_access_token, create_refresh_token, get_jwt
 from flask_jwt_extended import get_current_user as get_jwt_user
-from sqlalchemy import bindparam, select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import joinedload
 
 from coldre.accounts.models import DeviceSession, User
 from coldre.clock import get_current_time
@@ -17,10 +19,6 @@ from coldre.errors import ApiError, ErrorCode, render_http_error
 from coldre.extensions import db, jwt
 
 CONCURRENT_REFRESH_WINDOW = timedelta(seconds=60)
-# Built once: building a statement costs more than running this one.
-SELECT_SESSION_USER = (
-    select(User).join(DeviceSession).where(DeviceSession.id == bindparam("session_id"))
-)
 
 
 class Tokens(TypedDict):
@@ -99,9 +97,24 @@ def rotate_refresh_token(session_id: UUID, token_id: UUID) -> DeviceSession:
     return session
 
 
+@cache
+def _build_user_query() -> Select[User]:
+    """Build the query once, since that costs more than running it.
+
+    It also loads what the billing check and a pull need, which saves two queries per sync.
+    """
+    return (
+        select(User)
+        .join(DeviceSession)
+        .where(DeviceSession.id == bindparam("session_id"))
+        .options(joinedload(User.purchases), joinedload(User.sync_state))
+    )
+
+
 @jwt.user_lookup_loader
 def find_token_user(_header: object, claims: dict[str, Any]) -> User | None:
-    return db.session.scalar(SELECT_SESSION_USER, {"session_id": UUID(claims["sid"])})
+    users = db.session.scalars(_build_user_query(), {"session_id": UUID(claims["sid"])})
+    return users.unique().one_or_none()
 
 
 @jwt.expired_token_loader

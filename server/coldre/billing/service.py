@@ -4,7 +4,7 @@ from http import HTTPStatus
 from uuid import UUID
 
 from flask import current_app
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import update
 from sqlalchemy.dialects.postgresql import insert
 
 from coldre.accounts.models import User
@@ -21,14 +21,6 @@ from coldre.clubs.memberships import has_active_membership
 from coldre.errors import ApiError, ErrorCode
 from coldre.extensions import db
 
-# Built once, and without ORM objects: it runs on every sync and media request.
-SELECT_VALID_PURCHASES = (
-    select(Purchase.product_id, Purchase.expires_at)
-    .filter_by(user_id=bindparam("user_id"), is_replaced=False)
-    .where(Purchase.expires_at > bindparam("now"))
-    .order_by(Purchase.expires_at.desc())
-)
-
 
 @dataclass(frozen=True)
 class Entitlement:
@@ -44,29 +36,30 @@ def get_entitlement(user: User) -> Entitlement:
 
 
 def _find_entitlement(user: User) -> Entitlement | None:
-    parameters = {"user_id": user.id, "now": get_current_time()}
-    purchases = db.session.connection().execute(SELECT_VALID_PURCHASES, parameters).all()
-    for product_id, expires_at in purchases:
-        plan = PLAN_BY_PRODUCT_ID.get(product_id)
-        if plan is Plan.PREMIUM or (plan is Plan.PARTNER and has_active_membership(user.email)):
-            return Entitlement(plan, expires_at)
+    now = get_current_time()
+    for purchase in sorted(user.purchases, key=lambda purchase: purchase.expires_at, reverse=True):
+        plan = PLAN_BY_PRODUCT_ID.get(purchase.product_id)
+        if plan is None or purchase.is_replaced or purchase.expires_at <= now:
+            continue
+        if plan is Plan.PREMIUM or has_active_membership(user.email):
+            return Entitlement(plan, purchase.expires_at)
     return None
 
 
 def _find_renewed_entitlement(user: User) -> Entitlement | None:
     """Recheck the purchases that expired since their last check: a renewal is not a lapse."""
-    purchases = db.session.scalars(
-        select(Purchase)
-        .filter_by(user_id=user.id, is_replaced=False)
-        .where(Purchase.checked_at < Purchase.expires_at, Purchase.expires_at <= get_current_time())
-    ).all()
+    now = get_current_time()
+    lapsed_purchases = [
+        purchase
+        for purchase in user.purchases
+        if not purchase.is_replaced and purchase.checked_at < purchase.expires_at <= now
+    ]
     store_error = None
-    for purchase in purchases:
+    for purchase in lapsed_purchases:
         try:
             recheck_purchase(purchase)
         except StoreUnavailableError as error:
             store_error = error
-    # Also without purchases: a concurrent request may have stored the renewal.
     entitlement = _find_entitlement(user)
     if entitlement is None and store_error:
         raise store_error
@@ -91,15 +84,16 @@ def register_purchase(user: User, store: Store, purchase_token: str) -> None:
         raise InvalidPurchaseError("The purchase is for an unknown product.")
 
     state = _build_state(verified, default_expiry=get_current_time())
-    stored_id = db.session.scalar(
+    stored_purchase = db.session.scalar(
         insert(Purchase)
         .values(store=store, purchase_id=verified.purchase_id, user_id=user.id, **state)
         .on_conflict_do_update(
             index_elements=["store", "purchase_id"], set_=state, where=Purchase.user_id == user.id
         )
-        .returning(Purchase.purchase_id)
+        .returning(Purchase),
+        execution_options={"populate_existing": True},
     )
-    if stored_id is None:
+    if stored_purchase is None:
         raise ApiError(
             HTTPStatus.CONFLICT,
             ErrorCode.PURCHASE_IN_USE,
@@ -107,6 +101,7 @@ def register_purchase(user: User, store: Store, purchase_token: str) -> None:
         )
     _mark_replaced_purchase(user.id, store, verified)
     db.session.commit()
+    db.session.expire(user, ["purchases"])
 
 
 def recheck_purchase(purchase: Purchase) -> None:
@@ -139,7 +134,7 @@ def _mark_replaced_purchase(user_id: UUID, store: Store, replacement: StorePurch
     if not (replacement.replaced_purchase_id and replacement.expires_at):
         return
     now = get_current_time()
-    db.session.execute(
+    db.session.scalar(
         insert(Purchase)
         .values(
             store=store,
@@ -152,6 +147,9 @@ def _mark_replaced_purchase(user_id: UUID, store: Store, replacement: StorePurch
             is_replaced=True,
         )
         .on_conflict_do_update(index_elements=["store", "purchase_id"], set_={"is_replaced": True})
+        .returning(Purchase),
+        # Updates the purchase if it is already loaded.
+        execution_options={"populate_existing": True},
     )
 
 

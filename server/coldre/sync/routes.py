@@ -34,7 +34,7 @@ def exchange_changes(body: dict[str, Any]) -> Response:
     user = get_current_user()
     entitlement = require_paid_plan(user)
     changes, rejected = _partition_changes(body)
-    result = sync_records(user.id, get_current_session_id(), body["cursor"], changes)
+    result = sync_records(user, get_current_session_id(), body["cursor"], changes)
 
     payload = response_schema.dump(
         {

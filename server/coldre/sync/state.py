@@ -4,7 +4,6 @@ import re
 from http import HTTPStatus
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from coldre.errors import ApiError, ErrorCode
@@ -12,7 +11,6 @@ from coldre.extensions import db
 from coldre.sync.models import SyncState
 
 CURSOR_PATTERN = re.compile(r"(?P<epoch>[0-9a-f]{32})\.(?P<revision>[0-9]{1,18})")
-SELECT_STATE = select(SyncState).filter_by(user_id=bindparam("user_id"))
 
 
 def lock_state(user_id: UUID) -> SyncState:
@@ -24,10 +22,6 @@ def lock_state(user_id: UUID) -> SyncState:
         .returning(SyncState),
         execution_options={"populate_existing": True},
     ).one()
-
-
-def get_state(user_id: UUID) -> SyncState:
-    return db.session.scalar(SELECT_STATE, {"user_id": user_id}) or lock_state(user_id)
 
 
 def format_cursor(state: SyncState, revision: int) -> str:

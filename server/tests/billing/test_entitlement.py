@@ -12,7 +12,7 @@ from coldre.billing.verifier import (
     StorePurchase,
     StoreUnavailableError,
 )
-from coldre.clock import get_current_time
+from coldre.clock import format_instant, get_current_time
 from coldre.clubs.changes import commit_roster_changes
 from coldre.clubs.models import Member
 from coldre.extensions import db
@@ -172,6 +172,18 @@ def test_replaced_purchase_cannot_be_registered_after_its_replacement(store, sig
     sign_in().purchase()
 
     assert get_error(sign_in("bruno@example.com").purchase()) == (409, "purchase_in_use")
+
+
+def test_shorter_replacement_decides_the_expiry_at_once(store, phone):
+    replacement = store.verify_token.return_value = build_purchase(10, "second", "first")
+
+    assert phone.purchase().json["expiresAt"] == format_instant(replacement.expires_at)
+
+
+def test_purchase_that_is_sent_again_after_a_refund_grants_nothing(store, phone):
+    store.verify_token.return_value = build_purchase(None)
+
+    assert phone.purchase().json["plan"] == "free"
 
 
 def test_pending_replacement_leaves_the_old_purchase_in_force(store, phone, sign_in):

@@ -187,3 +187,12 @@ def test_other_user_cannot_suppress_a_change_by_reusing_its_id(phone, other_user
     other_user.post("/sync", json=request)
 
     assert len(phone.post("/sync", json=request).json["firearms"]) == 1
+
+
+def test_pull_runs_one_statement_for_the_user_and_one_for_the_page(phone, record_statements):
+    phone.sync(firearms=[build_firearm()])
+
+    with record_statements() as statements:
+        phone.sync()
+
+    assert len(statements) == 2
