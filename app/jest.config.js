@@ -30,6 +30,8 @@ const createProject = (platform) => ({
 module.exports = {
   globalSetup: "<rootDir>/test/support/server/globalSetup.js",
   globalTeardown: "<rootDir>/test/support/server/globalTeardown.js",
+  // The default leaves one core idle, which on a two-core machine is half of them.
+  maxWorkers: "100%",
   testTimeout: 120_000,
   projects: [
     createProject("ios"),
