@@ -114,7 +114,7 @@ def recheck_purchase(purchase: Purchase) -> None:
         verified = StorePurchase(
             purchase.purchase_id, purchase.lookup_key, purchase.product_id, None
         )
-    # Keeping the first time at which access ended lets the periodic recheck give up eventually.
+    # Keeping the first time at which access ended lets the periodic recheck reach its cutoff.
     state = _build_state(verified, default_expiry=min(purchase.expires_at, now))
     # No row matches when the account was deleted during the request to the store.
     user_id = db.session.scalar(

@@ -5,9 +5,9 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
-import orjson
-from sqlalchemy import JSON, cast, column, delete, func, insert, literal, select, update
+from sqlalchemy import column, delete, insert, select, update
 
+from coldre.bulk import select_rows
 from coldre.clock import get_current_time
 from coldre.clubs.models import (
     Action,
@@ -200,14 +200,8 @@ def _write_audit_entries(
 
 
 def _insert_rows(model: type[StoredRecord | AuditEntry], rows: Sequence[Values]) -> None:
-    """Send `rows` as one JSON parameter: binding them row by row dominates a large import."""
     columns = [column(name, model.__table__.c[name].type) for name in rows[0]]
-    source = (
-        func.json_to_recordset(cast(literal(orjson.dumps(rows).decode()), JSON))
-        .table_valued(*columns)
-        .render_derived(with_types=True)
-    )
-    db.session.execute(insert(model).from_select(list(rows[0]), select(source)))
+    db.session.execute(insert(model).from_select(list(rows[0]), select_rows(rows, columns)))
 
 
 def _read_values(record_type: RecordType, record: StoredRecord) -> Values:

@@ -8,7 +8,16 @@ from flask_babel import gettext as _
 from flask_babel import lazy_gettext as _l
 from flask_babel.speaklater import LazyString
 from flask_wtf import FlaskForm
-from wtforms import DateField, EmailField, Field, Form, RadioField, StringField, ValidationError
+from wtforms import (
+    DateField,
+    EmailField,
+    Field,
+    Form,
+    RadioField,
+    SelectChoice,
+    StringField,
+    ValidationError,
+)
 from wtforms.validators import DataRequired, InputRequired, Length, Optional
 
 from coldre.accounts.codes import normalize_email
@@ -55,7 +64,7 @@ def create_date_field(label: LazyString, *, required: bool = False) -> DateField
 def create_radio_field(
     label: LazyString, labels_by_value: Mapping[Any, Any], default: str | None = None
 ) -> RadioField:
-    choices = list(labels_by_value.items())
+    choices = [SelectChoice(value, label) for value, label in labels_by_value.items()]
     return RadioField(label, [InputRequired(_l("Choose one."))], choices=choices, default=default)
 
 

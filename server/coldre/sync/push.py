@@ -4,10 +4,10 @@ from collections.abc import Iterable, Sequence
 from typing import Any, NamedTuple
 from uuid import UUID
 
-import orjson
 from sqlalchemy import ColumnElement, Text, Uuid, any_, cast, func, literal, select
-from sqlalchemy.dialects.postgresql import ARRAY, JSON, insert
+from sqlalchemy.dialects.postgresql import ARRAY, insert
 
+from coldre.bulk import select_rows
 from coldre.clock import get_current_time
 from coldre.extensions import db
 from coldre.media.models import Media
@@ -107,14 +107,8 @@ def _set_remote_keys(user_id: UUID, attachments: list[dict[str, Any]]) -> None:
 
 
 def upsert_records(rows: list[dict[str, Any]]) -> None:
-    # One JSON parameter costs the driver far less than ten parameters for each row.
     columns = Record.__table__.columns
-    source = (
-        func.json_to_recordset(cast(literal(orjson.dumps(rows).decode()), JSON))
-        .table_valued(*columns)
-        .render_derived(with_types=True)
-    )
-    statement = insert(Record).from_select(columns.keys(), source.select())
+    statement = insert(Record).from_select(columns.keys(), select_rows(rows, columns))
     db.session.execute(
         statement.on_conflict_do_update(
             constraint="pk_records",
