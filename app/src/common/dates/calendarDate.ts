@@ -7,7 +7,7 @@ dayjs.extend(customParseFormat);
 export type CalendarDate = string;
 
 const STORAGE_FORMAT = "YYYY-MM-DD";
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 /** The date that the phone's calendar shows at `instant`. */
 export function toCalendarDate(instant: number | Date): CalendarDate {

@@ -52,9 +52,9 @@ export function createAttachmentImporter({
     { uri, name }: ChosenFile,
     mime: AttachmentMime,
   ): Promise<ImportResult> {
-    const reader = fileStore.openReader(uri);
-    const { sizeBytes } = reader;
-    reader.close();
+    const sizeBytes = await readFile(fileStore, uri, (source) =>
+      Promise.resolve(source.sizeBytes),
+    );
     if (sizeBytes > MAX_ATTACHMENT_BYTES)
       return { status: "failed", cause: "tooLarge" };
     const storedFile = await attachmentStore.importFile(uri);

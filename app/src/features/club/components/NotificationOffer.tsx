@@ -7,12 +7,10 @@ import { Banner } from "@/common/components/Banner";
 /** Reminders ask for the permission only once a document expires, which a member may never have. */
 export function NotificationOffer(): ReactNode {
   const { t } = useTranslation();
-  const { lock, platform, reminders } = useServices();
+  const { reminders } = useServices();
 
   async function requestPermission(): Promise<void> {
-    await lock.runExternalActivity(() =>
-      platform.notifications.requestPermission(t("reminders.channelName")),
-    );
+    await reminders.requestPermission();
     await reminders.reconcileSchedule();
   }
 

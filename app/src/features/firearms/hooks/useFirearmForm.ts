@@ -42,6 +42,9 @@ interface FirearmForm {
   saveFirearm: () => Promise<string | null>;
 }
 
+const toFirearmValues = (fields: ExtractedFields) =>
+  toFirearmFormValues({ ...fields, type: fields.firearmType });
+
 export function useFirearmForm({
   firearmId,
   resumesDraft,
@@ -63,18 +66,14 @@ export function useFirearmForm({
   });
 
   function fillFromFile(fields: ExtractedFields): void {
-    autofill.fillEmptyFields(
-      toFirearmFormValues({ ...fields, type: fields.firearmType }),
-    );
+    autofill.fillEmptyFields(toFirearmValues(fields));
     // Another document's number and dates must not become the CRAF's.
     if (fields.kind === "craf")
       certificate.autofill.fillEmptyFields(toDocumentFormValues(fields));
   }
 
   function withdrawFile(fields: ExtractedFields): void {
-    autofill.withdrawValues(
-      toFirearmFormValues({ ...fields, type: fields.firearmType }),
-    );
+    autofill.withdrawValues(toFirearmValues(fields));
     certificate.autofill.withdrawValues(toDocumentFormValues(fields));
   }
 

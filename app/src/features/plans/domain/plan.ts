@@ -1,3 +1,5 @@
+import { DAY_MS } from "@/common/dates/calendarDate";
+
 export const PAID_PLAN_IDS = ["premium", "partner"] as const;
 export type PaidPlanId = (typeof PAID_PLAN_IDS)[number];
 export type PlanId = "free" | PaidPlanId;
@@ -14,7 +16,7 @@ export interface PlanGrant {
 }
 
 /** How long a grant outlives its expiry while the phone cannot recheck it. */
-const OFFLINE_GRACE_MS = 7 * 86_400_000;
+const OFFLINE_GRACE_MS = 7 * DAY_MS;
 
 export function resolvePlan(
   grants: (PlanGrant | null)[],

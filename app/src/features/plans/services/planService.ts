@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { DAY_MS } from "@/common/dates/calendarDate";
 import { logFailure, runInBackground } from "@/common/logging";
 import type { LockService } from "@/features/lock/services/lockService";
 import type { Entitlement, PurchaseResult } from "@/platform/billing";
@@ -17,7 +18,7 @@ import {
 } from "../domain/plan";
 
 /** Stands for the expiry that Google Play does not tell the device: the shortest billing period. */
-const ASSUMED_PERIOD_MS = 31 * 86_400_000;
+const ASSUMED_PERIOD_MS = 31 * DAY_MS;
 
 interface Grants {
   store: PlanGrant | null;

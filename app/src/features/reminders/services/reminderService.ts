@@ -36,6 +36,8 @@ export interface ReminderService {
   }>;
   /** Makes the phone's pending notifications match the collection. Never rejects. */
   reconcileSchedule(): Promise<void>;
+  /** Shows the system's prompt, without locking the app. */
+  requestPermission(): Promise<NotificationPermission>;
   start(): Unsubscribe;
 }
 
@@ -95,6 +97,11 @@ export function createReminderService({
     });
   }
 
+  const requestPermission = () =>
+    lock.runExternalActivity(() =>
+      notifications.requestPermission(i18n.t("reminders.channelName")),
+    );
+
   /** Asks once there is something to remind of, whether it was typed, synced, imported or restored. */
   async function resolvePermission(
     hasReminders: boolean,
@@ -106,9 +113,7 @@ export function createReminderService({
     if (permission !== "undetermined" || !hasReminders || !canAsk)
       return permission;
     hasRequestedPermission = true;
-    return lock.runExternalActivity(() =>
-      notifications.requestPermission(i18n.t("reminders.channelName")),
-    );
+    return requestPermission();
   }
 
   async function applySchedule(): Promise<void> {
@@ -147,6 +152,7 @@ export function createReminderService({
   return {
     store,
     reconcileSchedule,
+    requestPermission,
     start() {
       const requestReconcile = () => void reconcileSchedule();
       requestReconcile();
