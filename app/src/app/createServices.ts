@@ -90,6 +90,7 @@ export async function createServices({
     lock,
     platform,
     preferences,
+    repository,
   });
   const formDraft = createFormDraftService(database);
   const online = createOnlineServices({ ...records, plans });
@@ -112,7 +113,7 @@ export async function createServices({
       today.start(),
       lock.start(),
       plans.start(),
-      startReminderNotices({ collection, inbox, preferences }),
+      startReminderNotices({ collection, inbox, preferences, repository }),
       reminders.start(),
       backup.start(),
       club.start(),

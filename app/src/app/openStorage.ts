@@ -6,7 +6,6 @@ import {
   createRecordRepository,
   type RecordRepository,
 } from "@/database/recordRepository";
-import { countRecords } from "@/database/records";
 import { ATTACHMENT_DIRECTORY } from "@/features/attachments/services/attachmentStore";
 import type { Database } from "@/platform/databaseDriver";
 import type { Platform } from "@/platform/platform";
@@ -52,8 +51,7 @@ export async function openStorage(platform: Platform): Promise<Storage> {
   await migrateDatabase(database);
   const repository = createRecordRepository(database);
   // PIN setup over existing records would hand them to whoever holds the phone.
-  if (!hasPin && countRecords(repository.listLive()) > 0)
-    throw new RecoveryError("pinMissing");
+  if (!hasPin && repository.hasLive()) throw new RecoveryError("pinMissing");
 
   return {
     database,

@@ -5,6 +5,8 @@ import type { WalletDocument } from "@/features/documents/domain/document";
 import type { Firearm } from "@/features/firearms/domain/firearm";
 import type { Database } from "@/platform/databaseDriver";
 
+import { createChangeQuery, type ChangeQuery } from "./changeQuery";
+import { createDocumentQueries, type DocumentQueries } from "./documentQueries";
 import type { RecordSet } from "./records";
 import { createRecordTable, type RecordTable } from "./recordTable";
 import * as schema from "./schema";
@@ -12,10 +14,11 @@ import * as schema from "./schema";
 /** Synchronous queries. Features write through RecordWriter, which orders writes and announces them. */
 export interface RecordRepository {
   firearms: RecordTable<Firearm>;
-  documents: RecordTable<WalletDocument>;
+  documents: RecordTable<WalletDocument> & DocumentQueries;
   attachments: RecordTable<Attachment>;
+  hasLive(): boolean;
+  hasChangeBetween: ChangeQuery;
   listLive(): RecordSet;
-  listDocumentsOf(firearmId: string): WalletDocument[];
   listAttachmentsOf(documentId: string): Attachment[];
   /** The stored files that some attachment refers to. */
   listLocalPaths(): Set<string>;
@@ -28,24 +31,14 @@ export function createRecordRepository(database: Database): RecordRepository {
   const firearms = createRecordTable(database, schema.firearms);
   const documents = createRecordTable(database, schema.documents);
   const attachments = createRecordTable(database, schema.attachments);
+  const tables = [firearms, documents, attachments];
 
-  const parentId = sql.placeholder("parentId");
-  const selectDocuments = database
-    .select()
-    .from(schema.documents)
-    .where(
-      and(
-        eq(schema.documents.firearmId, parentId),
-        eq(schema.documents.deleted, false),
-      ),
-    )
-    .prepare();
   const selectAttachments = database
     .select()
     .from(schema.attachments)
     .where(
       and(
-        eq(schema.attachments.documentId, parentId),
+        eq(schema.attachments.documentId, sql.placeholder("documentId")),
         eq(schema.attachments.deleted, false),
       ),
     )
@@ -65,23 +58,22 @@ export function createRecordRepository(database: Database): RecordRepository {
   // The transaction callbacks must stay synchronous: the Expo driver commits at the first await.
   return {
     firearms,
-    documents,
+    documents: { ...documents, ...createDocumentQueries(database) },
     attachments,
+    hasLive: () => tables.some((table) => table.hasLive()),
+    hasChangeBetween: createChangeQuery(database),
     listLive: () => ({
       firearms: firearms.listLive(),
       documents: documents.listLive(),
       attachments: attachments.listLive(),
     }),
-    listDocumentsOf: (firearmId) =>
-      selectDocuments.all({ parentId: firearmId }),
-    listAttachmentsOf: (documentId) =>
-      selectAttachments.all({ parentId: documentId }),
+    listAttachmentsOf: (documentId) => selectAttachments.all({ documentId }),
     listLocalPaths: () =>
       new Set(selectLocalPaths.all().map((row) => row.localPath)),
     upsert: (records) => database.transaction(() => upsertAll(records)),
     replaceAll: (records) =>
       database.transaction(() => {
-        [firearms, documents, attachments].forEach((table) => table.clear());
+        tables.forEach((table) => table.clear());
         upsertAll(records);
       }),
   };

@@ -10,6 +10,7 @@ type SyncedTable = typeof firearms | typeof documents | typeof attachments;
 export interface RecordTable<Row extends SyncedRecord> {
   /** Finds a tombstone too. */
   find(id: string): Row | undefined;
+  hasLive(): boolean;
   listLive(): Row[];
   listWithTombstones(): Row[];
   upsert(rows: Row[]): void;
@@ -33,6 +34,10 @@ export function createRecordTable<Table extends SyncedTable>(
     .where(eq(table.id, sql.placeholder("id")))
     .prepare();
   const selectLive = select().where(eq(table.deleted, false)).prepare();
+  const selectOneLive = select()
+    .where(eq(table.deleted, false))
+    .limit(1)
+    .prepare();
   const selectAll = select().prepare();
   const upsertRow = database
     .insert(table)
@@ -57,6 +62,7 @@ export function createRecordTable<Table extends SyncedTable>(
 
   return {
     find: (id) => selectById.all({ id })[0],
+    hasLive: () => selectOneLive.values().length > 0,
     listLive: () => selectLive.values().map(toRow),
     listWithTombstones: () => selectAll.values().map(toRow),
     upsert: (rows) => rows.forEach((row) => upsertRow.run(row)),

@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
 import { ATTACHMENT_MIMES } from "@/features/attachments/domain/attachment";
@@ -35,6 +36,9 @@ export const firearms = sqliteTable("firearms", {
   createdAt: text().notNull(),
 });
 
+/** SQLite uses a partial index only for a query that repeats its condition. */
+export const isActiveDocument = sql`deleted = 0 AND archived = 0`;
+
 export const documents = sqliteTable(
   "documents",
   {
@@ -48,7 +52,16 @@ export const documents = sqliteTable(
     notes: text().notNull(),
     archived: defineFlag(),
   },
-  (table) => [index("documents_by_firearm").on(table.firearmId)],
+  (table) => [
+    index("documents_by_firearm").on(table.firearmId),
+    // These two cover Home's summary and the reminders, which then read no table row.
+    index("active_documents_by_firearm")
+      .on(table.firearmId, table.expiryDate, table.kind)
+      .where(isActiveDocument),
+    index("active_documents_by_expiry")
+      .on(table.expiryDate, table.kind, table.firearmId, table.id)
+      .where(isActiveDocument),
+  ],
 );
 
 export const attachments = sqliteTable(

@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 
 import { createRecordSet } from "@/database/records";
-import { buildCollection } from "@/features/firearms/domain/collection";
 
 import { buildDocument, buildFirearm } from "../support/records";
 import {
@@ -68,9 +67,8 @@ describe("two phones of one account", () => {
 
     await syncInOrder(first, second, first);
 
-    const collection = buildCollection(first.records, "2027-01-10", "premium");
-    expect(collection.personalDocuments.active).toMatchObject([
-      { document: { id } },
+    expect(first.services.repository.documents.listPersonal()).toMatchObject([
+      { id },
     ]);
   });
 

@@ -7,6 +7,8 @@ dayjs.extend(customParseFormat);
 export type CalendarDate = string;
 
 const STORAGE_FORMAT = "YYYY-MM-DD";
+export const MIN_DATE: CalendarDate = "0000-01-01";
+export const MAX_DATE: CalendarDate = "9999-12-31";
 export const DAY_MS = 86_400_000;
 
 /** The date that the phone's calendar shows at `instant`. */

@@ -33,7 +33,7 @@ export function createOwnerChange({
   repository,
 }: Dependencies): OwnerChange {
   return {
-    hasRecords: () => countRecords(repository.listLive()) > 0,
+    hasRecords: () => repository.hasLive(),
     async countUnsynced() {
       const records = repository.listLive();
       if ((await changeQueue.getCursor()) === null)

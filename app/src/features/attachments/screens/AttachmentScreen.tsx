@@ -9,12 +9,9 @@ import { MissingRecordScreen } from "@/common/components/MissingRecordScreen";
 import { Screen } from "@/common/components/Screen";
 import { useRecordQuery } from "@/common/hooks/useRecordQuery";
 import { layout } from "@/common/theme/layout";
+import type { DocumentEntry } from "@/features/documents/domain/documentEntry";
 import { getFileStem } from "@/features/documents/domain/documentText";
-import {
-  findDocument,
-  type DocumentEntry,
-} from "@/features/firearms/domain/collection";
-import { useCollection } from "@/features/firearms/hooks/useCollection";
+import { useDocument } from "@/features/documents/hooks/useDocumentEntries";
 import { useIsUnlocked } from "@/features/lock/hooks/useIsUnlocked";
 import { TransferStatus } from "@/features/sync/components/TransferStatus";
 
@@ -32,7 +29,7 @@ export function AttachmentScreen({
       [attachmentId],
     ),
   );
-  const entry = findDocument(useCollection(), attachment?.documentId);
+  const entry = useDocument(attachment?.documentId);
   const isUnlocked = useIsUnlocked();
 
   if (!attachment || !entry) return <MissingRecordScreen />;

@@ -1,25 +1,35 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { useCallback, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
 import { useServices } from "@/app/ServicesContext";
 import { Banner } from "@/common/components/Banner";
+import { useRecordQuery } from "@/common/hooks/useRecordQuery";
 import { useToday } from "@/common/hooks/useToday";
 
 import { shouldSuggestBackup } from "../domain/backupSuggestion";
-import { useLiveRecords } from "../hooks/useLiveRecords";
 
 export function BackupSuggestion(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { backup, platform, sync } = useServices();
-  const isSuggested = shouldSuggestBackup({
-    records: useLiveRecords(),
-    history: useStore(backup.history.store),
-    sync: useStore(sync.store),
-    today: useToday(),
-  });
+  const history = useStore(backup.history.store);
+  const lastSyncAt = useStore(sync.store, (state) => state.lastSyncAt);
+  const pendingCount = useStore(sync.store, (state) => state.pendingCount);
+  const today = useToday();
+  const isSuggested = useRecordQuery(
+    useCallback(
+      ({ hasChangeBetween }) =>
+        shouldSuggestBackup({
+          hasChangeBetween,
+          history,
+          sync: { lastSyncAt, pendingCount },
+          today,
+        }),
+      [history, lastSyncAt, pendingCount, today],
+    ),
+  );
   if (!isSuggested) return null;
 
   return (

@@ -1,5 +1,4 @@
-import { createRecordSet } from "@/database/records";
-
+import { createRepositoryWith } from "../../../../test/support/database";
 import { buildFirearm } from "../../../../test/support/records";
 
 import { shouldSuggestBackup } from "./backupSuggestion";
@@ -12,7 +11,7 @@ const getPastInstant = (dayCount: number) =>
 function isSuggested({ ageDays = 40, firearm = {}, history = {}, sync = {} }) {
   const changedAt = getPastInstant(ageDays);
   return shouldSuggestBackup({
-    records: createRecordSet({
+    hasChangeBetween: createRepositoryWith({
       firearms: [
         buildFirearm({
           createdAt: changedAt,
@@ -20,7 +19,7 @@ function isSuggested({ ageDays = 40, firearm = {}, history = {}, sync = {} }) {
           ...firearm,
         }),
       ],
-    }),
+    }).hasChangeBetween,
     history: {
       exportedAtMs: null,
       restoredAtMs: null,

@@ -3,7 +3,6 @@ import {
   type CalendarDate,
   toLocalTime,
 } from "@/common/dates/calendarDate";
-import type { RecordSet } from "@/database/records";
 
 /** Both the age of a change that needs a backup and how long a dismissal lasts. */
 const GRACE_PERIOD_DAYS = 30;
@@ -17,7 +16,7 @@ export interface BackupHistory {
 }
 
 interface SuggestionInput {
-  records: RecordSet;
+  hasChangeBetween: (after: string, before: string) => boolean;
   history: BackupHistory;
   sync: { lastSyncAt: string | null; pendingCount: number };
   today: CalendarDate;
@@ -25,13 +24,13 @@ interface SuggestionInput {
 
 /** True when a change older than the grace period is in no backup and was not synced. */
 export function shouldSuggestBackup({
-  records,
+  hasChangeBetween,
   history,
   sync,
   today,
 }: SuggestionInput): boolean {
-  const cutoffMs = toLocalTime(addDays(today, -GRACE_PERIOD_DAYS)).getTime();
-  const isDismissed = (history.dismissedAtMs ?? 0) > cutoffMs;
+  const cutoff = toLocalTime(addDays(today, -GRACE_PERIOD_DAYS));
+  const isDismissed = (history.dismissedAtMs ?? 0) > cutoff.getTime();
   const isFullySynced = sync.lastSyncAt !== null && sync.pendingCount === 0;
   if (isDismissed || isFullySynced) return false;
 
@@ -40,20 +39,8 @@ export function shouldSuggestBackup({
     history.restoredAtMs ?? 0,
     sync.lastSyncAt ? Date.parse(sync.lastSyncAt) : 0,
   );
-  return listChangeInstants(records)
-    .map((instant) => Date.parse(instant))
-    .some((changeMs) => changeMs > coveredUntilMs && changeMs < cutoffMs);
-}
-
-/** Leaves out club records, which the club's next import would bring back. */
-function listChangeInstants(records: RecordSet): string[] {
-  const isManual = ({ source }: { source: string }) => source === "manual";
-  const firearms = records.firearms.filter(isManual);
-  const documents = records.documents.filter(isManual);
-  return [
-    ...firearms.map((firearm) => firearm.createdAt),
-    ...[...firearms, ...documents, ...records.attachments].map(
-      (record) => record.updatedAt,
-    ),
-  ];
+  return hasChangeBetween(
+    new Date(coveredUntilMs).toISOString(),
+    cutoff.toISOString(),
+  );
 }

@@ -2,7 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
 import { Card } from "@/common/components/Card";
-import type { DocumentEntry } from "@/features/firearms/domain/collection";
+
+import type { DocumentEntry } from "../domain/documentEntry";
 
 import { DocumentTitle } from "./DocumentTitle";
 import { ValidityBar } from "./ValidityBar";

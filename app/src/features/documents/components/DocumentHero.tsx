@@ -8,8 +8,9 @@ import { Icon } from "@/common/components/Icon";
 import { Text } from "@/common/components/Text";
 import { formatDate } from "@/common/i18n/formatters";
 import { layout } from "@/common/theme/layout";
-import type { DocumentEntry } from "@/features/firearms/domain/collection";
 import { getFirearmName } from "@/features/firearms/domain/firearmText";
+
+import type { DocumentEntry } from "../domain/documentEntry";
 
 import { KIND_ICONS } from "./kindIcons";
 

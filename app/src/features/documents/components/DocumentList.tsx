@@ -7,8 +7,8 @@ import { Icon } from "@/common/components/Icon";
 import { Text } from "@/common/components/Text";
 import { useContentStyle } from "@/common/hooks/useContentStyle";
 import { layout } from "@/common/theme/layout";
-import type { DocumentGroup } from "@/features/firearms/domain/collection";
 
+import { selectActive, type DocumentEntry } from "../domain/documentEntry";
 import { useDocumentStyles } from "../styles/useDocumentStyles";
 
 import { DocumentCard } from "./DocumentCard";
@@ -16,7 +16,7 @@ import { DocumentCard } from "./DocumentCard";
 const ARCHIVE_TOGGLE = "archiveToggle" as const;
 
 interface Props {
-  group: DocumentGroup;
+  entries: DocumentEntry[];
   header?: ReactNode;
   emptyState: ReactElement;
   showsFirearm?: boolean;
@@ -24,7 +24,7 @@ interface Props {
 
 /** The active documents, then the archived ones behind a toggle. */
 export function DocumentList({
-  group: { active, archived },
+  entries,
   header,
   emptyState,
   showsFirearm,
@@ -33,8 +33,9 @@ export function DocumentList({
   const styles = useDocumentStyles();
   const contentStyle = useContentStyle({ hasFab: true });
   const [isArchiveOpen, setIsArchiveOpen] = useState(false);
+  const archived = entries.filter(({ document }) => document.archived);
   const rows = [
-    ...active,
+    ...selectActive(entries),
     ...(archived.length > 0 ? [ARCHIVE_TOGGLE] : []),
     ...(isArchiveOpen ? archived : []),
   ];

@@ -3,8 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import { IconTile } from "@/common/components/IconTile";
 import { TitleRow } from "@/common/components/TitleRow";
-import type { DocumentEntry } from "@/features/firearms/domain/collection";
 import { getFirearmName } from "@/features/firearms/domain/firearmText";
+
+import type { DocumentEntry } from "../domain/documentEntry";
 
 import { KIND_ICONS } from "./kindIcons";
 import { StatusBadge } from "./StatusBadge";

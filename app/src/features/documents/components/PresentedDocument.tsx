@@ -7,8 +7,8 @@ import { ScrollContent } from "@/common/components/ScrollContent";
 import { AttachmentView } from "@/features/attachments/components/AttachmentView";
 import type { Attachment } from "@/features/attachments/domain/attachment";
 import { useDecryptedCopy } from "@/features/attachments/hooks/useDecryptedCopy";
-import type { DocumentEntry } from "@/features/firearms/domain/collection";
 
+import type { DocumentEntry } from "../domain/documentEntry";
 import { useDocumentStyles } from "../styles/useDocumentStyles";
 
 import { DocumentHero } from "./DocumentHero";

@@ -6,8 +6,8 @@ import { ProgressBar } from "@/common/components/ProgressBar";
 import { Text } from "@/common/components/Text";
 import { useToday } from "@/common/hooks/useToday";
 import { formatDate } from "@/common/i18n/formatters";
-import type { DocumentEntry } from "@/features/firearms/domain/collection";
 
+import type { DocumentEntry } from "../domain/documentEntry";
 import { describeRemainingDays } from "../domain/documentText";
 import { getElapsedFraction } from "../domain/validity";
 import { useDocumentStyles } from "../styles/useDocumentStyles";

@@ -28,3 +28,11 @@ export interface WalletDocument
   firearmId: string | null;
   archived: boolean;
 }
+
+/** What a reminder needs of a document. */
+export interface DocumentExpiry extends Pick<
+  WalletDocument,
+  "id" | "firearmId" | "kind"
+> {
+  expiryDate: CalendarDate;
+}

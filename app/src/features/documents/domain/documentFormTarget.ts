@@ -1,5 +1,5 @@
 import {
-  findDocument,
+  findOwner,
   type Collection,
 } from "@/features/firearms/domain/collection";
 import type { Firearm } from "@/features/firearms/domain/firearm";
@@ -38,16 +38,19 @@ interface TargetIds {
 
 export function resolveFormTarget(
   collection: Collection,
+  documents: WalletDocument[],
   { documentId, firearmId, renewedDocumentId }: TargetIds,
 ): DocumentFormTarget {
-  const original = findDocument(collection, documentId)?.document;
-  const renewed = findDocument(collection, renewedDocumentId)?.document;
+  const original = documents.find(({ id }) => id === documentId);
+  const renewed = documents.find(({ id }) => id === renewedDocumentId);
   const existing = original ?? renewed;
   const firearm = collection.firearmsById.get(
     existing?.firearmId ?? firearmId ?? "",
   )?.firearm;
 
-  const copies = existing ? findPermitCopies(collection, existing) : [];
+  const copies = existing
+    ? findPermitCopies(collection, documents, existing)
+    : [];
   const coveredIds = [
     firearm?.id,
     ...(original ? copies.map((copy) => copy.firearmId) : []),
@@ -72,20 +75,21 @@ export function resolveFormTarget(
 /** The active transit permits of other firearms that have the same number and dates. */
 function findPermitCopies(
   collection: Collection,
+  documents: WalletDocument[],
   permit: WalletDocument,
 ): WalletDocument[] {
-  return collection.activeDocuments
+  return documents
     .filter(
-      ({ firearm, isLocked }) =>
-        firearm && !isLocked && firearm.id !== permit.firearmId,
-    )
-    .map(({ document }) => document)
-    .filter(
-      ({ kind, number, issueDate, expiryDate }) =>
+      ({ archived, kind, number, issueDate, expiryDate }) =>
+        !archived &&
         kind === "transit" &&
         kind === permit.kind &&
         number === permit.number &&
         issueDate === permit.issueDate &&
         expiryDate === permit.expiryDate,
-    );
+    )
+    .filter((copy) => {
+      const owner = findOwner(collection, copy);
+      return owner && !owner.isLocked && copy.firearmId !== permit.firearmId;
+    });
 }

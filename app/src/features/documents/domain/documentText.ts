@@ -6,8 +6,13 @@ import {
   type CalendarDate,
 } from "@/common/dates/calendarDate";
 import { formatDate } from "@/common/i18n/formatters";
-import type { DocumentEntry } from "@/features/firearms/domain/collection";
+import type {
+  FirearmEntry,
+  KindAndExpiry,
+} from "@/features/firearms/domain/collection";
 import { getFirearmName } from "@/features/firearms/domain/firearmText";
+
+import type { DocumentEntry } from "./documentEntry";
 
 /** "2 years left", "10 days left", "Expires today" or "Expired 4 days ago". */
 export function describeRemainingDays(
@@ -34,7 +39,7 @@ export function describeRemainingDays(
 /** "Transit permit expires in 10 days". */
 export function describeExpiry(
   t: TFunction,
-  { document }: DocumentEntry,
+  document: KindAndExpiry,
   today: CalendarDate,
 ): string {
   if (!document.expiryDate) return t("documents.noExpiry");
@@ -50,14 +55,14 @@ export function describeExpiry(
 /** A firearm card's footer, from its document that expires first. */
 export function describeEarliestExpiry(
   t: TFunction,
-  entry: DocumentEntry | undefined,
+  { firstToExpire, status }: FirearmEntry,
   today: CalendarDate,
 ): string {
-  if (!entry) return t("documents.none");
-  const { expiryDate } = entry.document;
-  return expiryDate && entry.status === "valid"
+  if (!firstToExpire) return t("documents.none");
+  const { expiryDate } = firstToExpire;
+  return expiryDate && status === "valid"
     ? t("documents.validUntil", { date: formatDate(t, expiryDate) })
-    : describeExpiry(t, entry, today);
+    : describeExpiry(t, firstToExpire, today);
 }
 
 /** The name under which an attachment is shared: "Transit permit 2026004418 - Taurus G3". */

@@ -1,8 +1,10 @@
-import { buildCollection } from "@/features/firearms/domain/collection";
+import { loadCollection } from "@/features/firearms/services/collectionService";
 
+import { createRepositoryWith } from "../../../../test/support/database";
 import { buildDocument, buildFirearm } from "../../../../test/support/records";
 
 import type { WalletDocument } from "./document";
+import { buildDocumentEntries } from "./documentEntry";
 import { listPresentationPages } from "./presentation";
 
 const firearm = buildFirearm();
@@ -20,15 +22,19 @@ const permit = buildDocument({
 });
 
 function describePages(documents: WalletDocument[]): string[] {
-  const collection = buildCollection(
-    { firearms: [firearm, otherFirearm], documents },
-    "2027-01-10",
-    "premium",
-  );
-  const entry = collection.firearmsById.get(firearm.id);
-  return (
-    entry ? listPresentationPages(collection, entry, () => []) : []
-  ).flatMap((page) =>
+  const today = "2027-01-10";
+  const repository = createRepositoryWith({
+    firearms: [firearm, otherFirearm],
+  });
+  return listPresentationPages({
+    firearmId: firearm.id,
+    documents: buildDocumentEntries(
+      loadCollection(repository, today, "premium"),
+      documents,
+    ),
+    today,
+    listAttachments: () => [],
+  }).flatMap((page) =>
     "problems" in page
       ? page.problems.map(({ kind, cause }) => `${kind} ${cause}`)
       : page.entry.document.number,

@@ -1,11 +1,8 @@
+import type { CalendarDate } from "@/common/dates/calendarDate";
 import type { Attachment } from "@/features/attachments/domain/attachment";
-import type {
-  Collection,
-  DocumentEntry,
-  FirearmEntry,
-} from "@/features/firearms/domain/collection";
 
 import type { DocumentKind } from "./document";
+import { selectActive, type DocumentEntry } from "./documentEntry";
 
 const REQUIRED_KINDS = ["cr", "craf", "transit"] as const;
 
@@ -19,30 +16,39 @@ export type PresentationPage = { key: string } & (
   | { entry: DocumentEntry; attachment?: Attachment }
 );
 
+interface PresentationSource {
+  firearmId: string;
+  /** Every document, earliest expiry first. */
+  documents: DocumentEntry[];
+  today: CalendarDate;
+  listAttachments: (documentId: string) => Attachment[];
+}
+
 const selectKind = (entries: DocumentEntry[], kind: DocumentKind) =>
   entries.filter(({ document }) => document.kind === kind);
 
 /** Any problems first, then each file of the licence, the CRAF, and the current transit and carry permits. */
-export function listPresentationPages(
-  collection: Collection,
-  { documents }: FirearmEntry,
-  listAttachments: (documentId: string) => Attachment[],
-): PresentationPage[] {
+export function listPresentationPages({
+  firearmId,
+  documents,
+  today,
+  listAttachments,
+}: PresentationSource): PresentationPage[] {
+  const active = selectActive(documents);
+  const own = active.filter(({ firearm }) => firearm?.id === firearmId);
+  const personal = active.filter(({ firearm }) => !firearm);
   const isCurrent = ({ status, document }: DocumentEntry) =>
-    status !== "expired" && (document.issueDate ?? "") <= collection.today;
+    status !== "expired" && (document.issueDate ?? "") <= today;
   // Entries are sorted by expiry, so the last one is valid for longest.
   const selectLatest = (entries: DocumentEntry[]) =>
     (entries.some(isCurrent) ? entries.filter(isCurrent) : entries).slice(-1);
 
   const byKind = {
     // The licence is the holder's, wherever it was filed.
-    cr: selectKind(collection.activeDocuments, "cr"),
-    craf: selectKind(documents.active, "craf"),
-    transit: selectKind(documents.active, "transit"),
-    carry: selectKind(
-      [...documents.active, ...collection.personalDocuments.active],
-      "carry",
-    ),
+    cr: selectKind(active, "cr"),
+    craf: selectKind(own, "craf"),
+    transit: selectKind(own, "transit"),
+    carry: selectKind([...own, ...personal], "carry"),
   };
 
   const problems = REQUIRED_KINDS.filter(

@@ -1,4 +1,8 @@
-import { addDays, type CalendarDate } from "@/common/dates/calendarDate";
+import {
+  addDays,
+  MAX_DATE,
+  type CalendarDate,
+} from "@/common/dates/calendarDate";
 
 export const STATUSES = ["valid", "expiring", "expired"] as const;
 export type Status = (typeof STATUSES)[number];
@@ -17,8 +21,6 @@ export function createStatusRule(
   };
 }
 
-const NO_EXPIRY = "9999-12-31";
-
 /** Earliest first, and no expiry date last. It sorts only the distinct dates, so it is linear in `items`. */
 export function sortByExpiry<Item>(
   items: Item[],
@@ -26,7 +28,7 @@ export function sortByExpiry<Item>(
 ): Item[] {
   const itemsByDate = new Map<CalendarDate, Item[]>();
   for (const item of items) {
-    const date = getExpiryDate(item) ?? NO_EXPIRY;
+    const date = getExpiryDate(item) ?? MAX_DATE;
     const group = itemsByDate.get(date);
     if (group) group.push(item);
     else itemsByDate.set(date, [item]);

@@ -48,10 +48,12 @@ export function useDocumentForm({
   resumesDraft,
   ...targetIds
 }: RootRoutes["DocumentForm"]): DocumentForm {
-  const { documents } = useServices();
+  const { documents, repository } = useServices();
   const collection = useCollection();
   // Kept from the first render, so that a sync cannot pull the record from under the form.
-  const [target] = useState(() => resolveFormTarget(collection, targetIds));
+  const [target] = useState(() =>
+    resolveFormTarget(collection, repository.documents.listLive(), targetIds),
+  );
   const { original, renewed, firearm, renewedCopies } = target;
   const draft = useResumedDraft(resumesDraft);
 

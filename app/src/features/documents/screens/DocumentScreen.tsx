@@ -18,8 +18,6 @@ import { Text } from "@/common/components/Text";
 import { showToast } from "@/common/components/Toast";
 import { layout } from "@/common/theme/layout";
 import { OriginBadge } from "@/features/firearms/components/OriginBadge";
-import { findDocument } from "@/features/firearms/domain/collection";
-import { useCollection } from "@/features/firearms/hooks/useCollection";
 import { ReadOnlyBanner } from "@/features/plans/components/ReadOnlyBanner";
 import { ReminderSchedule } from "@/features/reminders/components/ReminderSchedule";
 
@@ -28,6 +26,7 @@ import { DocumentHero } from "../components/DocumentHero";
 import { OldCertificateBanner } from "../components/OldCertificateBanner";
 import { StatusBadge } from "../components/StatusBadge";
 import { ValidityBar } from "../components/ValidityBar";
+import { useDocument } from "../hooks/useDocumentEntries";
 
 export function DocumentScreen(props: ScreenProps<"Document">): ReactNode {
   // A reminder or a renewal can change the route's document, and an open dialog must not carry over.
@@ -41,7 +40,7 @@ function DocumentDetails({
   const { documentId } = route.params;
   const { t } = useTranslation();
   const { documents } = useServices();
-  const entry = findDocument(useCollection(), documentId);
+  const entry = useDocument(documentId);
   const [isDeleting, setIsDeleting] = useState(false);
 
   // After its own deletion the screen is leaving, and has nothing to explain.

@@ -5,10 +5,11 @@ import type { ScreenProps } from "@/app/routes";
 import { Chips } from "@/common/components/Chips";
 import { EmptyState } from "@/common/components/EmptyState";
 import { Screen } from "@/common/components/Screen";
-import { useCollection } from "@/features/firearms/hooks/useCollection";
 
 import { DocumentList } from "../components/DocumentList";
+import { selectActive } from "../domain/documentEntry";
 import { STATUSES } from "../domain/status";
+import { useAllDocuments } from "../hooks/useDocumentEntries";
 
 export function DocumentsByStatusScreen({
   navigation,
@@ -16,7 +17,7 @@ export function DocumentsByStatusScreen({
 }: ScreenProps<"DocumentsByStatus">): ReactNode {
   const { t } = useTranslation();
   const { status } = route.params;
-  const active = useCollection().activeDocuments.filter(
+  const entries = selectActive(useAllDocuments()).filter(
     (entry) => entry.status === status,
   );
   const options = STATUSES.map((value) => ({
@@ -27,7 +28,7 @@ export function DocumentsByStatusScreen({
     <Screen title={t("documents.byStatus.title")}>
       <DocumentList
         showsFirearm
-        group={{ active, archived: [] }}
+        entries={entries}
         header={
           <Chips
             options={options}

@@ -7,18 +7,17 @@ import { EmptyState } from "@/common/components/EmptyState";
 import { Fab } from "@/common/components/Fab";
 import { Screen } from "@/common/components/Screen";
 import { useTheme } from "@/common/theme/ThemeContext";
-import { useCollection } from "@/features/firearms/hooks/useCollection";
 import { InboxButton } from "@/features/inbox/components/InboxButton";
 
 import { DocumentList } from "../components/DocumentList";
+import { usePersonalDocuments } from "../hooks/useDocumentEntries";
 
 export function PersonalDocumentsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isCompact } = useTheme();
-  const { personalDocuments } = useCollection();
-  const hasDocuments =
-    personalDocuments.active.length + personalDocuments.archived.length > 0;
+  const documents = usePersonalDocuments();
+  const hasDocuments = documents.length > 0;
   const addDocument = () => navigation.navigate("DocumentForm", {});
 
   const emptyState = (
@@ -36,7 +35,7 @@ export function PersonalDocumentsScreen(): ReactNode {
       title={t(isCompact ? "common.tabs.documents" : "documents.personalTitle")}
       actions={<InboxButton />}
     >
-      <DocumentList group={personalDocuments} emptyState={emptyState} />
+      <DocumentList entries={documents} emptyState={emptyState} />
       {hasDocuments && (
         <Fab showsLabel label={t("documents.add")} onPress={addDocument} />
       )}

@@ -18,6 +18,7 @@ import {
   listPresentationPages,
   type PresentationPage,
 } from "../domain/presentation";
+import { useAllDocuments } from "../hooks/useDocumentEntries";
 import { useDocumentStyles } from "../styles/useDocumentStyles";
 
 interface Props {
@@ -30,17 +31,21 @@ export function PresentationScreen({ firearmId, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useDocumentStyles();
   const { width } = useWindowDimensions();
-  const collection = useCollection();
-  const entry = collection.firearmsById.get(firearmId);
+  const { firearmsById, today } = useCollection();
+  const entry = firearmsById.get(firearmId);
+  const documents = useAllDocuments();
   const pages = useRecordQuery(
     useCallback(
       (repository) =>
         entry
-          ? listPresentationPages(collection, entry, (id) =>
-              repository.listAttachmentsOf(id),
-            )
+          ? listPresentationPages({
+              firearmId: entry.firearm.id,
+              documents,
+              today,
+              listAttachments: (id) => repository.listAttachmentsOf(id),
+            })
           : [],
-      [collection, entry],
+      [documents, entry, today],
     ),
   );
   const pager = useRef<FlatList<PresentationPage>>(null);

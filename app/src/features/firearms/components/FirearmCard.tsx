@@ -21,11 +21,8 @@ import { FirearmSilhouette } from "./FirearmSilhouette";
 /** A longer calibre would push the serial off the card. */
 const MAX_CALIBRE_LENGTH = 16;
 
-export function FirearmCard({
-  entry: { firearm, documents, status, isLocked },
-}: {
-  entry: FirearmEntry;
-}): ReactNode {
+export function FirearmCard({ entry }: { entry: FirearmEntry }): ReactNode {
+  const { firearm, activeDocumentCount, status, isLocked } = entry;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useFirearmStyles();
@@ -34,7 +31,6 @@ export function FirearmCard({
     firearm.calibre.length > MAX_CALIBRE_LENGTH
       ? `${firearm.calibre.slice(0, MAX_CALIBRE_LENGTH)}…`
       : firearm.calibre;
-  const documentCount = documents.active.length;
 
   return (
     <Card
@@ -70,13 +66,13 @@ export function FirearmCard({
           color={status === "valid" ? "textMuted" : status}
           style={styles.shrinking}
         >
-          {describeEarliestExpiry(t, documents.active[0], today)}
+          {describeEarliestExpiry(t, entry, today)}
         </Text>
         <Text variant="caption" color="textMuted">
           {firearm.source === "club"
             ? t("firearms.fromClub")
-            : documentCount > 0 &&
-              t("documents.count", { count: documentCount })}
+            : activeDocumentCount > 0 &&
+              t("documents.count", { count: activeDocumentCount })}
         </Text>
       </View>
     </Card>

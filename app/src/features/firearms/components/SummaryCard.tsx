@@ -11,7 +11,7 @@ import { formatDate } from "@/common/i18n/formatters";
 import { layout } from "@/common/theme/layout";
 import { STATUSES } from "@/features/documents/domain/status";
 
-import { findNextToExpire, type Collection } from "../domain/collection";
+import { findOwner, type Collection } from "../domain/collection";
 import { getFirearmName } from "../domain/firearmText";
 import { useFirearmStyles } from "../styles/useFirearmStyles";
 
@@ -57,14 +57,14 @@ function NextExpiry({ collection }: { collection: Collection }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useFirearmStyles();
-  const entry = findNextToExpire(collection);
+  const document = collection.nextToExpire;
   const overline = (
     <Text variant="overline" color="onGradientMuted" maxScale={1.5}>
       {t("firearms.nextToExpire")}
     </Text>
   );
 
-  if (!entry?.document.expiryDate) {
+  if (!document?.expiryDate) {
     return (
       <View>
         {overline}
@@ -75,10 +75,11 @@ function NextExpiry({ collection }: { collection: Collection }): ReactNode {
     );
   }
 
-  const { id, kind, expiryDate } = entry.document;
+  const { id, kind, expiryDate } = document;
+  const owner = findOwner(collection, document);
   const remainingDays = countDays(collection.today, expiryDate);
   const details = [
-    entry.firearm && getFirearmName(t, entry.firearm),
+    owner && getFirearmName(t, owner.firearm),
     formatDate(t, expiryDate),
   ];
   return (

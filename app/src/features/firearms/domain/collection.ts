@@ -10,111 +10,89 @@ import type { PlanId } from "@/features/plans/domain/plan";
 
 import type { Firearm } from "./firearm";
 
-export interface DocumentEntry {
-  document: WalletDocument;
-  status: Status;
-  /** Null for a personal document, and for one whose firearm was deleted on another phone. */
-  firearm: Firearm | null;
-  isLocked: boolean;
-}
+export type KindAndExpiry = Pick<WalletDocument, "kind" | "expiryDate">;
 
-export interface DocumentGroup {
-  /** Earliest expiry first. */
-  active: DocumentEntry[];
-  archived: DocumentEntry[];
+/** Totals over the active documents, which are those that are neither deleted nor archived. */
+export interface DocumentSummary {
+  firearmTotals: {
+    firearmId: string;
+    firstToExpire: KindAndExpiry;
+    count: number;
+  }[];
+  expiryTotals: { expiryDate: CalendarDate | null; count: number }[];
+  /** The earliest to expire that has not expired. */
+  nextToExpire: WalletDocument | undefined;
 }
 
 export interface FirearmEntry {
   firearm: Firearm;
-  documents: DocumentGroup;
-  /** The worst status among the active documents. */
+  activeDocumentCount: number;
+  /** The active document with the earliest expiry, which has the worst status. */
+  firstToExpire: KindAndExpiry | null;
   status: Status;
   /** Past the free plan's limit: read-only, and without reminders. */
   isLocked: boolean;
 }
 
-/** The live records, arranged as the screens and the reminders read them. */
+/** The live firearms and a summary of the documents. A screen that shows documents queries them. */
 export interface Collection {
   today: CalendarDate;
   /** Earliest expiry first. */
   firearms: FirearmEntry[];
   firearmsById: Map<string, FirearmEntry>;
-  personalDocuments: DocumentGroup;
-  /** Every document, earliest expiry first. */
-  documents: DocumentEntry[];
-  /** Those of `documents` that are not archived. */
-  activeDocuments: DocumentEntry[];
+  hasDocuments: boolean;
   statusCounts: Record<Status, number>;
+  nextToExpire: WalletDocument | undefined;
 }
 
-const getEarliestExpiry = ({ documents }: FirearmEntry) =>
-  documents.active[0]?.document.expiryDate ?? null;
+interface CollectionSource {
+  firearms: Firearm[];
+  hasDocuments: boolean;
+  summary: DocumentSummary;
+}
 
 export function buildCollection(
-  records: { firearms: Firearm[]; documents: WalletDocument[] },
+  { firearms, hasDocuments, summary }: CollectionSource,
   today: CalendarDate,
   planId: PlanId,
 ): Collection {
   const getStatus = createStatusRule(today);
-  const allowedFirearm = findAllowedFirearm(records.firearms);
-  const firearms = records.firearms.map((firearm): FirearmEntry => ({
-    firearm,
-    documents: { active: [], archived: [] },
-    status: "valid",
-    isLocked: planId === "free" && firearm !== allowedFirearm,
-  }));
-  const firearmsById = new Map(
-    firearms.map((entry) => [entry.firearm.id, entry]),
+  const allowedFirearm = findAllowedFirearm(firearms);
+  const totalsByFirearmId = new Map(
+    summary.firearmTotals.map((total) => [total.firearmId, total]),
   );
-  const personalDocuments: DocumentGroup = { active: [], archived: [] };
-
-  const documents = sortByExpiry(
-    records.documents,
-    ({ expiryDate }) => expiryDate,
-  ).map((document) => {
-    const owner = document.firearmId
-      ? firearmsById.get(document.firearmId)
-      : undefined;
-    const entry = {
-      document,
-      status: getStatus(document.expiryDate),
-      firearm: owner?.firearm ?? null,
-      isLocked: owner?.isLocked ?? false,
+  const entries = firearms.map((firearm): FirearmEntry => {
+    const total = totalsByFirearmId.get(firearm.id);
+    return {
+      firearm,
+      activeDocumentCount: total?.count ?? 0,
+      firstToExpire: total?.firstToExpire ?? null,
+      status: getStatus(total?.firstToExpire.expiryDate ?? null),
+      isLocked: planId === "free" && firearm !== allowedFirearm,
     };
-    const group = owner?.documents ?? personalDocuments;
-    (document.archived ? group.archived : group.active).push(entry);
-    return entry;
   });
 
-  for (const entry of firearms)
-    entry.status = getStatus(getEarliestExpiry(entry));
-
-  const activeDocuments = documents.filter((entry) => !entry.document.archived);
   const statusCounts = { valid: 0, expiring: 0, expired: 0 };
-  for (const { status } of activeDocuments) statusCounts[status] += 1;
+  for (const { expiryDate, count } of summary.expiryTotals)
+    statusCounts[getStatus(expiryDate)] += count;
 
   return {
     today,
-    firearms: sortByExpiry(firearms, getEarliestExpiry),
-    firearmsById,
-    personalDocuments,
-    documents,
-    activeDocuments,
+    firearms: sortByExpiry(
+      entries,
+      (entry) => entry.firstToExpire?.expiryDate ?? null,
+    ),
+    firearmsById: new Map(entries.map((entry) => [entry.firearm.id, entry])),
+    hasDocuments,
     statusCounts,
+    nextToExpire: summary.nextToExpire,
   };
 }
 
-export function findDocument(
+/** Undefined for a personal document, and for one whose firearm was deleted on another phone. */
+export function findOwner(
   collection: Collection,
-  documentId: string | undefined,
-): DocumentEntry | undefined {
-  return collection.documents.find((entry) => entry.document.id === documentId);
-}
-
-export function findNextToExpire(
-  collection: Collection,
-): DocumentEntry | undefined {
-  return collection.activeDocuments.find(
-    (entry) => entry.status !== "expired" && entry.document.expiryDate,
-  );
+  { firearmId }: Pick<WalletDocument, "firearmId">,
+): FirearmEntry | undefined {
+  return firearmId ? collection.firearmsById.get(firearmId) : undefined;
 }

@@ -1,24 +1,25 @@
 import { normalizeText } from "@/common/text";
 import type { DocumentKind } from "@/features/documents/domain/document";
+import type { DocumentEntry } from "@/features/documents/domain/documentEntry";
 
-import type { Collection, DocumentEntry, FirearmEntry } from "./collection";
+import type { FirearmEntry } from "./collection";
 
 export type SearchResult = FirearmEntry | DocumentEntry;
 export type SearchIndex = { result: SearchResult; text: string }[];
 
 /** Normalizes each record once, so that a keystroke costs only substring tests. */
 export function buildSearchIndex(
-  collection: Collection,
+  entries: { firearms: FirearmEntry[]; documents: DocumentEntry[] },
   kindNames: Record<DocumentKind, string>,
 ): SearchIndex {
-  const firearms = collection.firearms.map((result) => {
+  const firearms = entries.firearms.map((result) => {
     const { make, model, calibre, serial, registrationNo } = result.firearm;
     return {
       result,
       text: normalizeText(make + model + calibre + serial + registrationNo),
     };
   });
-  const documents = collection.documents.map((result) => {
+  const documents = entries.documents.map((result) => {
     const { kind, number, notes } = result.document;
     return { result, text: normalizeText(number + kindNames[kind] + notes) };
   });

@@ -13,6 +13,7 @@ import { SectionTitle } from "@/common/components/Section";
 import { Text } from "@/common/components/Text";
 import { showToast } from "@/common/components/Toast";
 import { DocumentList } from "@/features/documents/components/DocumentList";
+import { useFirearmDocuments } from "@/features/documents/hooks/useDocumentEntries";
 import { ReadOnlyBanner } from "@/features/plans/components/ReadOnlyBanner";
 
 import { FirearmHero } from "../components/FirearmHero";
@@ -28,12 +29,13 @@ export function FirearmScreen({
   const { t } = useTranslation();
   const { firearms, lock } = useServices();
   const entry = useCollection().firearmsById.get(firearmId);
+  const documents = useFirearmDocuments(firearmId);
   const [isDeleting, setIsDeleting] = useState(false);
 
   // After its own deletion the screen is leaving, and has nothing to explain.
   if (!entry)
     return isDeleting ? <Screen>{null}</Screen> : <MissingRecordScreen />;
-  const { firearm, documents, isLocked } = entry;
+  const { firearm, isLocked } = entry;
 
   async function deleteFirearm(): Promise<void> {
     await firearms.deleteFirearm(firearm);
@@ -75,7 +77,7 @@ export function FirearmScreen({
   return (
     <Screen actions={actions}>
       <DocumentList
-        group={documents}
+        entries={documents}
         header={header}
         emptyState={
           <Text color="textMuted">

@@ -33,7 +33,7 @@ export function HomeScreen(): ReactNode {
   const collection = useCollection();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>("all");
   const hasFirearms = collection.firearms.length > 0;
-  const hasRecords = hasFirearms || collection.documents.length > 0;
+  const hasRecords = hasFirearms || collection.hasDocuments;
 
   const contentStyle = useContentStyle({ hasFab: hasFirearms });
 

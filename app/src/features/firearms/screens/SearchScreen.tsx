@@ -7,6 +7,7 @@ import { Screen } from "@/common/components/Screen";
 import { TextField } from "@/common/components/TextField";
 import { useContentStyle } from "@/common/hooks/useContentStyle";
 import { DocumentCard } from "@/features/documents/components/DocumentCard";
+import { useAllDocuments } from "@/features/documents/hooks/useDocumentEntries";
 
 import { FirearmCard } from "../components/FirearmCard";
 import { buildSearchIndex, searchRecords } from "../domain/search";
@@ -17,16 +18,17 @@ export function SearchScreen(): ReactNode {
   const { t } = useTranslation();
   const styles = useFirearmStyles();
   const contentStyle = useContentStyle();
-  const collection = useCollection();
+  const { firearms } = useCollection();
+  const documents = useAllDocuments();
   const [query, setQuery] = useState("");
   const deferredQuery = useDeferredValue(query);
   const index = useMemo(
     () =>
       buildSearchIndex(
-        collection,
+        { firearms, documents },
         t("documents.kinds", { returnObjects: true }),
       ),
-    [collection, t],
+    [firearms, documents, t],
   );
   const results = useMemo(
     () => searchRecords(index, deferredQuery),

@@ -1,8 +1,10 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import type { CalendarDate } from "@/common/dates/calendarDate";
 import type { TodayService } from "@/common/dates/todayService";
 import type { RecordRepository } from "@/database/recordRepository";
 import type { RecordWriter } from "@/database/recordWriter";
+import type { PlanId } from "@/features/plans/domain/plan";
 import type { PlanService } from "@/features/plans/services/planService";
 import {
   combineSubscriptions,
@@ -24,25 +26,33 @@ interface Dependencies {
   today: TodayService;
 }
 
+export function loadCollection(
+  { documents, firearms }: RecordRepository,
+  today: CalendarDate,
+  planId: PlanId,
+): Collection {
+  const source = {
+    firearms: firearms.listLive(),
+    hasDocuments: documents.hasLive(),
+    summary: documents.summarizeActive(today),
+  };
+  return buildCollection(source, today, planId);
+}
+
 export function createCollectionService({
   plans,
   recordWriter,
   repository,
   today,
 }: Dependencies): CollectionService {
-  function loadCollection(): Collection {
-    const records = {
-      firearms: repository.firearms.listLive(),
-      documents: repository.documents.listLive(),
-    };
-    return buildCollection(
-      records,
+  const loadCurrent = () =>
+    loadCollection(
+      repository,
       today.store.getState(),
       plans.store.getState().planId,
     );
-  }
-  const store = createStore(loadCollection);
-  const reloadCollection = () => store.setState(loadCollection());
+  const store = createStore(loadCurrent);
+  const reloadCollection = () => store.setState(loadCurrent());
 
   return {
     store,

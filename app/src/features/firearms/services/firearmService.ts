@@ -82,7 +82,7 @@ export function createFirearmService({
     },
     deleteFirearm: (firearm) =>
       recordWriter.saveEdits(() => {
-        const documents = repository.listDocumentsOf(firearm.id);
+        const documents = repository.documents.listByFirearm(firearm.id);
         const attachments = documents.flatMap(({ id }) =>
           repository.listAttachmentsOf(id),
         );

@@ -8,13 +8,13 @@ import type { IconName } from "@/common/components/Icon";
 import { IconTile } from "@/common/components/IconTile";
 import { Text } from "@/common/components/Text";
 import { toCalendarDate } from "@/common/dates/calendarDate";
+import { useToday } from "@/common/hooks/useToday";
 import { formatRecentDate } from "@/common/i18n/formatters";
 import { layout } from "@/common/theme/layout";
 import { KIND_ICONS } from "@/features/documents/components/kindIcons";
 import { describeExpiry } from "@/features/documents/domain/documentText";
-import { findDocument } from "@/features/firearms/domain/collection";
+import { useDocument } from "@/features/documents/hooks/useDocumentEntries";
 import { getFirearmName } from "@/features/firearms/domain/firearmText";
-import { useCollection } from "@/features/firearms/hooks/useCollection";
 
 import type { Notice } from "../domain/notice";
 import { useInboxStyles } from "../styles/useInboxStyles";
@@ -31,7 +31,8 @@ function useNoticeText({
   title,
 }: Notice): NoticeText | undefined {
   const { t } = useTranslation();
-  const collection = useCollection();
+  const today = useToday();
+  const entry = useDocument(target === "document" ? targetId : undefined);
   if (target === "news")
     return { icon: "bullhorn-outline", title, origin: t("inbox.clubNotice") };
   if (target === "habituality")
@@ -40,11 +41,10 @@ function useNoticeText({
       title: t("inbox.practiceRecorded"),
       origin: title,
     };
-  const entry = findDocument(collection, targetId);
   return (
     entry && {
       icon: KIND_ICONS[entry.document.kind],
-      title: describeExpiry(t, entry, collection.today),
+      title: describeExpiry(t, entry.document, today),
       origin: entry.firearm
         ? getFirearmName(t, entry.firearm)
         : t("documents.personal"),
@@ -55,7 +55,7 @@ function useNoticeText({
 export function NoticeCard({ notice }: { notice: Notice }): ReactNode {
   const { t } = useTranslation();
   const { inbox } = useServices();
-  const { today } = useCollection();
+  const today = useToday();
   const styles = useInboxStyles();
   const text = useNoticeText(notice);
   if (!text) return null;

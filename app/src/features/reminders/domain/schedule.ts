@@ -3,14 +3,22 @@ import {
   countDays,
   type CalendarDate,
 } from "@/common/dates/calendarDate";
-import type { DocumentKind } from "@/features/documents/domain/document";
+import type {
+  DocumentExpiry,
+  DocumentKind,
+} from "@/features/documents/domain/document";
 import { EXPIRING_DAY_COUNT } from "@/features/documents/domain/status";
-import type { Collection } from "@/features/firearms/domain/collection";
+import {
+  findOwner,
+  type Collection,
+} from "@/features/firearms/domain/collection";
 
 export const REMINDER_HOUR = 9;
 
 /** A renewal has to be filed 30 days before expiry, the day on which the daily reminders begin. */
 const RENEWAL_LEAD_DAYS = [90, 60];
+/** No reminder or notice comes earlier than this before an expiry. */
+export const MAX_LEAD_DAYS = Math.max(...RENEWAL_LEAD_DAYS, EXPIRING_DAY_COUNT);
 const RENEWABLE_KINDS: readonly string[] = [
   "cr",
   "craf",
@@ -32,26 +40,19 @@ export function getRenewalLeadDays(
     : [];
 }
 
-/** The documents that get reminders, earliest expiry first. */
+/** Those of `expiries` that get reminders, in the same order. */
 export function listReminderSubjects(
   collection: Collection,
+  expiries: DocumentExpiry[],
   areRenewalNoticesEnabled: boolean,
 ): ReminderSubject[] {
-  return collection.activeDocuments.flatMap(
-    ({ document: { id, kind, expiryDate }, isLocked }) =>
-      expiryDate && !isLocked
-        ? [
-            {
-              documentId: id,
-              expiryDate,
-              renewalLeadDays: getRenewalLeadDays(
-                kind,
-                areRenewalNoticesEnabled,
-              ),
-            },
-          ]
-        : [],
-  );
+  return expiries
+    .filter((expiry) => !findOwner(collection, expiry)?.isLocked)
+    .map(({ id, kind, expiryDate }) => ({
+      documentId: id,
+      expiryDate,
+      renewalLeadDays: getRenewalLeadDays(kind, areRenewalNoticesEnabled),
+    }));
 }
 
 /** One date for each of the 30 days before expiry and for the expiry day, from today on. */

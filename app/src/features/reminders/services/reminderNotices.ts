@@ -1,5 +1,6 @@
-import { toLocalTime } from "@/common/dates/calendarDate";
+import { addDays, toLocalTime } from "@/common/dates/calendarDate";
 import { runBestEffort } from "@/common/logging";
+import type { RecordRepository } from "@/database/recordRepository";
 import type { CollectionService } from "@/features/firearms/services/collectionService";
 import type { Notice } from "@/features/inbox/domain/notice";
 import type { InboxService } from "@/features/inbox/services/inboxService";
@@ -12,6 +13,7 @@ import {
 import {
   findLatestReminderDate,
   listReminderSubjects,
+  MAX_LEAD_DAYS,
   REMINDER_HOUR,
 } from "../domain/schedule";
 
@@ -19,6 +21,7 @@ interface Dependencies {
   collection: CollectionService;
   inbox: InboxService;
   preferences: PreferencesStore;
+  repository: RecordRepository;
 }
 
 /**
@@ -29,11 +32,14 @@ export function startReminderNotices({
   collection,
   inbox,
   preferences,
+  repository,
 }: Dependencies): Unsubscribe {
   function listDueNotices(): Notice[] {
     const current = collection.store.getState();
+    const until = addDays(current.today, MAX_LEAD_DAYS);
     return listReminderSubjects(
       current,
+      repository.documents.listExpiries({ until }),
       preferences.getState().areRenewalNoticesEnabled,
     ).flatMap((subject) => {
       const date = findLatestReminderDate(subject, current.today);

@@ -9,6 +9,7 @@ import {
   type CalendarDate,
 } from "@/common/dates/calendarDate";
 import { logFailure } from "@/common/logging";
+import type { RecordRepository } from "@/database/recordRepository";
 import type { Collection } from "@/features/firearms/domain/collection";
 import type { LockService } from "@/features/lock/services/lockService";
 import type { PreferencesStore } from "@/features/settings/services/preferences";
@@ -47,6 +48,7 @@ interface Dependencies {
   i18n: I18n;
   lock: LockService;
   preferences: PreferencesStore;
+  repository: RecordRepository;
 }
 
 export function createReminderService({
@@ -55,6 +57,7 @@ export function createReminderService({
   i18n,
   lock,
   preferences,
+  repository,
 }: Dependencies): ReminderService {
   const store: ReminderService["store"] = createStore(() => ({
     permission: null as NotificationPermission | null,
@@ -77,6 +80,7 @@ export function createReminderService({
   ): ScheduledNotification[] {
     const subjects = listReminderSubjects(
       collection.store.getState(),
+      repository.documents.listExpiries({ from: firstDate }),
       preferences.getState().areRenewalNoticesEnabled,
     );
     return planNotifications(subjects, firstDate).map((planned) => {

@@ -1,17 +1,23 @@
 import type { WalletDocument } from "@/features/documents/domain/document";
 import type { PlanId } from "@/features/plans/domain/plan";
 
+import { createRepositoryWith } from "../../../../test/support/database";
 import { buildDocument, buildFirearm } from "../../../../test/support/records";
+import type { Firearm } from "../domain/firearm";
 
-import { buildCollection, findNextToExpire } from "./collection";
-import type { Firearm } from "./firearm";
+import { loadCollection } from "./collectionService";
 
 const firearm = buildFirearm();
 const build = (
   documents: WalletDocument[],
   firearms: Firearm[] = [firearm],
   planId: PlanId = "premium",
-) => buildCollection({ firearms, documents }, "2027-01-10", planId);
+) =>
+  loadCollection(
+    createRepositoryWith({ firearms, documents }),
+    "2027-01-10",
+    planId,
+  );
 const buildPermit = (expiryDate: string | null, archived = false) =>
   buildDocument({ firearmId: firearm.id, expiryDate, archived });
 
@@ -43,12 +49,65 @@ test("the next to expire is the earliest that has not expired", () => {
     buildPermit("2027-01-20"),
   ]);
 
-  expect(findNextToExpire(collection)?.document.expiryDate).toBe("2027-01-20");
+  expect(collection.nextToExpire?.expiryDate).toBe("2027-01-20");
 });
 
-test("a document whose firearm is gone is personal", () => {
-  expect(build([buildPermit(null)], []).personalDocuments.active).toHaveLength(
-    1,
+test("a document that expires today is the next to expire", () => {
+  const collection = build([
+    buildPermit("2027-01-11"),
+    buildPermit("2027-01-10"),
+  ]);
+
+  expect(collection.nextToExpire?.expiryDate).toBe("2027-01-10");
+});
+
+test("a firearm's first document to expire keeps its own kind", () => {
+  const collection = build([
+    { ...buildPermit(null), kind: "authorization" },
+    { ...buildPermit("2027-03-01"), kind: "report" },
+    { ...buildPermit("2028-01-01"), kind: "transit" },
+  ]);
+
+  expect(collection.firearms[0]?.firstToExpire).toEqual({
+    kind: "report",
+    expiryDate: "2027-03-01",
+  });
+});
+
+test("a firearm counts only its own active documents", () => {
+  const collection = build([
+    buildPermit(null),
+    buildPermit("2027-03-01"),
+    buildPermit("2027-03-01", true),
+    { ...buildPermit("2027-03-01"), deleted: true },
+    buildDocument({ firearmId: null }),
+  ]);
+
+  expect(collection.firearms[0]?.activeDocumentCount).toBe(2);
+});
+
+test("the status counts include personal documents and those that share a date", () => {
+  const collection = build([
+    buildPermit(null),
+    buildPermit("2027-01-09"),
+    buildPermit("2027-02-09"),
+    buildDocument({ firearmId: null, expiryDate: "2027-02-09" }),
+  ]);
+
+  expect(collection.statusCounts).toEqual({
+    valid: 1,
+    expiring: 2,
+    expired: 1,
+  });
+});
+
+test("a collection with only an archived document has documents", () => {
+  expect(build([buildPermit(null, true)]).hasDocuments).toBe(true);
+});
+
+test("a collection with only a deleted document has none", () => {
+  expect(build([{ ...buildPermit(null), deleted: true }]).hasDocuments).toBe(
+    false,
   );
 });
 

@@ -1,0 +1,2 @@
+CREATE INDEX `active_documents_by_firearm` ON `documents` (`firearmId`,`expiryDate`,`kind`) WHERE deleted = 0 AND archived = 0;--> statement-breakpoint
+CREATE INDEX `active_documents_by_expiry` ON `documents` (`expiryDate`,`kind`,`firearmId`,`id`) WHERE deleted = 0 AND archived = 0;
