@@ -93,13 +93,14 @@ export async function createServices({
     repository,
   });
   const formDraft = createFormDraftService(database);
-  const online = createOnlineServices({ ...records, plans });
+  const online = createOnlineServices({ ...records, formDraft, plans });
   const club = createClubService({ ...records, ...online, inbox });
   const backup = createBackupService({
     ...records,
     clock,
     cryptography,
     fileStore,
+    formDraft,
     mediaTransfer: online.mediaTransfer,
   });
 

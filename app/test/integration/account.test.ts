@@ -2,6 +2,7 @@ import { createApiClient } from "@/api/apiClient";
 import { NoSessionError } from "@/api/apiError";
 import { createRecordSet } from "@/database/records";
 
+import { abandonDraft, readStoredDraft } from "../support/formDraft";
 import { dropResponse, respondWith } from "../support/server/NetworkProxy";
 import {
   closePhones,
@@ -202,6 +203,26 @@ describe("signing in as a different user", () => {
     expect(phone.records).toEqual(nextUser.records);
     expect(listSerials(nextUser)).toEqual(["NEXT"]);
     expect(listSerials(previousUser)).toEqual(["CLUB"]);
+  });
+
+  it("removes the previous user's form draft with the replaced records", async () => {
+    const { phone, accountSwitch } = await beginSwitch();
+    abandonDraft(phone.services);
+
+    await accountSwitch?.complete("replace");
+
+    expect(readStoredDraft(phone.services)).toBeNull();
+  });
+
+  it("keeps the form draft with the added records", async () => {
+    const { phone, accountSwitch } = await beginSwitch();
+    abandonDraft(phone.services);
+
+    await accountSwitch?.complete("add");
+
+    expect(readStoredDraft(phone.services)?.values).toEqual({
+      serial: "DRAFT1",
+    });
   });
 
   it("discards a response to the previous user that arrives late", async () => {

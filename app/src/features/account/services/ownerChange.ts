@@ -23,12 +23,14 @@ export interface OwnerChange {
 
 interface Dependencies {
   changeQueue: ChangeQueue;
+  formDraft: { clearDraft(): void };
   recordWriter: RecordWriter;
   repository: RecordRepository;
 }
 
 export function createOwnerChange({
   changeQueue,
+  formDraft,
   recordWriter,
   repository,
 }: Dependencies): OwnerChange {
@@ -61,6 +63,7 @@ export function createOwnerChange({
             ? selectTransferableRecords(repository.listLive())
             : createRecordSet({}),
         );
+        if (choice === "replace") formDraft.clearDraft();
         saveOwner();
         await pruneQueue({ changeQueue, repository });
       }),

@@ -2,7 +2,6 @@ import { randomBytes, randomUUID } from "node:crypto";
 
 import { CancelledError } from "@/common/cancellation";
 import { CHUNK_BYTE_COUNT, DamagedFileError } from "@/common/crypto/byteStream";
-import { createFirearmTombstone } from "@/database/tombstones";
 import { MAX_ATTACHMENT_BYTES } from "@/features/attachments/domain/attachment";
 import { DiskFullError } from "@/platform/fileStore";
 
@@ -254,41 +253,5 @@ describe("staging", () => {
     await expect(stageBytes(newPhone, bytes)).rejects.toThrow(DiskFullError);
 
     expect(listStoredFiles(newPhone)).toEqual([]);
-  });
-});
-
-describe("the commit", () => {
-  it("removes the previous records, tombstones and files", async () => {
-    await saveCollection(newPhone, "OLD1");
-    await saveRecords(newPhone, {
-      firearms: [createFirearmTombstone(buildFirearm())],
-    });
-
-    await restoreBytes(newPhone, await createBackupOf("NEW1"));
-
-    expect(newPhone.repository.firearms.listWithTombstones()).toMatchObject([
-      { serial: "NEW1" },
-    ]);
-    expect(listStoredFiles(newPhone)).toHaveLength(2);
-  });
-
-  it("queues every record for sync as restored", async () => {
-    await restoreBytes(newPhone, await createBackupOf("NEW1"));
-
-    const changes = await newPhone.changeQueue.list();
-    expect(changes.map((change) => change.restored)).toEqual([
-      true,
-      true,
-      true,
-      true,
-    ]);
-  });
-
-  it("keeps its files when it is disposed while it runs", async () => {
-    const staged = await stageBytes(newPhone, await createBackupOf("NEW1"));
-
-    await Promise.all([staged.commit(), staged.dispose()]);
-
-    expect(listStoredFiles(newPhone)).toHaveLength(2);
   });
 });

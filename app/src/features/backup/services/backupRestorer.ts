@@ -44,6 +44,7 @@ export interface RestorerDependencies {
   clock: Clock;
   cryptography: Cryptography;
   fileStore: FileStore;
+  formDraft: { clearDraft(): void };
   recordWriter: RecordWriter;
   repository: RecordRepository;
 }
@@ -57,6 +58,7 @@ export function createBackupRestorer(
     clock,
     cryptography,
     fileStore,
+    formDraft,
     recordWriter,
     repository,
   }: RestorerDependencies,
@@ -107,6 +109,7 @@ export function createBackupRestorer(
       // Queue first: a crash in between leaves redundant entries, never unsynced records.
       await changeQueue.enqueueRestored(records);
       committer.replaceAll(records);
+      formDraft.clearDraft();
       history.update({ restoredAtMs: clock.getEpochMs() });
     });
   }

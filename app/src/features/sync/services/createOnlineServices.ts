@@ -8,6 +8,7 @@ import {
 } from "@/features/account/services/accountService";
 import { createOwnerChange } from "@/features/account/services/ownerChange";
 import type { AttachmentStore } from "@/features/attachments/services/attachmentStore";
+import type { FormDraftService } from "@/features/attachments/services/formDraft";
 import type { PlanService } from "@/features/plans/services/planService";
 import type { Database } from "@/platform/databaseDriver";
 import type { Platform } from "@/platform/platform";
@@ -42,6 +43,7 @@ interface Dependencies {
   recordWriter: RecordWriter;
   changeQueue: ChangeQueue;
   attachmentStore: AttachmentStore;
+  formDraft: FormDraftService;
   plans: PlanService;
 }
 
