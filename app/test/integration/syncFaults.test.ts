@@ -1,6 +1,10 @@
 import { createRecordSet } from "@/database/records";
 
-import { dropResponse, respondWith } from "../support/server/NetworkProxy";
+import {
+  dropResponse,
+  respondWith,
+  type Interceptor,
+} from "../support/server/NetworkProxy";
 import {
   closePhones,
   createPhonePair,
@@ -183,5 +187,38 @@ describe("a server whose database was restored", () => {
     const third = await first.createPeer();
     expect(third.records.firearms).toMatchObject([{ id: keptId }]);
     expect(second.records).toEqual(third.records);
+  });
+});
+
+describe("the page size", () => {
+  /** Runs one sync for each interceptor, and resolves to the `pageSize` that each asked for. */
+  async function listPageSizes(
+    ...interceptors: Interceptor[]
+  ): Promise<number[]> {
+    const phone = await TestPhone.createPremium();
+    const pageSizes: number[] = [];
+    for (const interceptor of interceptors) {
+      phone.network.interceptOnce("POST /sync", (forward, body) => {
+        pageSizes.push(
+          (JSON.parse(String(body)) as { pageSize: number }).pageSize,
+        );
+        return interceptor(forward, body);
+      });
+      await phone.services.sync.syncNow();
+    }
+    return pageSizes;
+  }
+  const forwardRequest: Interceptor = (forward) => forward();
+
+  it("is small from a lost response until a sync completes", async () => {
+    expect(
+      await listPageSizes(dropResponse, forwardRequest, forwardRequest),
+    ).toEqual([2000, 500, 2000]);
+  });
+
+  it("stays large after a server error", async () => {
+    expect(await listPageSizes(respondWith(503), forwardRequest)).toEqual([
+      2000, 2000,
+    ]);
   });
 });

@@ -72,6 +72,18 @@ describe("two phones of one account", () => {
     ]);
   });
 
+  it("reach a new phone when they fill more than one page", async () => {
+    const first = await TestPhone.createPremium();
+    const documents = Array.from({ length: 2001 }, () => buildDocument());
+    await first.services.recordWriter.saveEdits(() => ({ documents }));
+    await first.sync();
+
+    const second = await first.createPeer();
+
+    expect(second.records.documents).toHaveLength(2001);
+    expect(second.network.countRequests("POST /sync")).toBe(2);
+  });
+
   it("exchange more records than one request holds", async () => {
     const [first, second] = await createPhonePair();
     for (const phone of [first, second]) {

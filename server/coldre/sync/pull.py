@@ -1,6 +1,6 @@
 """Reads a page of records. PostgreSQL joins their JSON, so Python handles no row."""
 
-from collections.abc import Collection
+from collections.abc import Set
 from typing import NamedTuple
 from uuid import UUID
 
@@ -8,9 +8,8 @@ from sqlalchemy import Text, all_, bindparam, cast, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from coldre.extensions import db
-from coldre.sync.models import Record
+from coldre.sync.models import Collection, Record
 from coldre.sync.push import RecordKey
-from coldre.sync.schemas import MAX_BATCH_SIZE
 
 _page = (
     select(Record.collection, Record.revision, Record.body)
@@ -24,12 +23,15 @@ _page = (
     .limit(bindparam("limit"))
     .subquery()
 )
+# Filters, because GROUP BY would sort the bodies first.
 SELECT_PAGE = select(
-    _page.c.collection,
-    func.aggregate_strings(_page.c.body, ",").label("bodies"),
-    func.count().label("record_count"),
-    func.max(_page.c.revision).label("revision"),
-).group_by(_page.c.collection)
+    func.count(),
+    func.max(_page.c.revision),
+    *(
+        func.string_agg(_page.c.body, ",").filter(_page.c.collection == name.value)
+        for name in Collection
+    ),
+)
 
 
 class Page(NamedTuple):
@@ -39,10 +41,14 @@ class Page(NamedTuple):
 
 
 def read_page(
-    user_id: UUID, after_revision: int, last_revision: int, returned_keys: Collection[RecordKey]
+    user_id: UUID,
+    after_revision: int,
+    last_revision: int,
+    returned_keys: Set[RecordKey],
+    page_size: int,
 ) -> Page:
-    """Read the oldest records of the range that fit in a response beside `returned_keys`."""
-    limit = MAX_BATCH_SIZE - len(returned_keys)
+    """Read the oldest records of the range that fit in `page_size` beside `returned_keys`."""
+    limit = page_size - len(returned_keys)
     if limit == 0 or after_revision == last_revision:
         return Page([], after_revision)
     parameters = {
@@ -52,9 +58,8 @@ def read_page(
         "skipped": [collection + record_id for collection, record_id in returned_keys],
         "limit": limit,
     }
-    groups = db.session.connection().execute(SELECT_PAGE, parameters).all()
-    is_full = sum(group.record_count for group in groups) == limit
+    record_count, revision, *bodies = db.session.connection().execute(SELECT_PAGE, parameters).one()
     return Page(
-        [(group.collection, group.bodies) for group in groups],
-        max(group.revision for group in groups) if is_full else last_revision,
+        [(name.value, body) for name, body in zip(Collection, bodies, strict=True) if body],
+        revision if record_count == limit else last_revision,
     )

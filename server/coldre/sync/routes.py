@@ -26,7 +26,7 @@ response_schema = SyncResponseSchema()
 @blueprint.arguments(request_schema)
 @blueprint.response(200, response_schema)
 def exchange_changes(body: dict[str, Any]) -> Response:
-    """Push up to 500 changes and pull up to 500 records.
+    """Push up to 500 changes and pull up to `pageSize` records.
 
     A 200 acknowledges every change. It holds the stored record of each valid change, whether
     the change won or lost, and lists the invalid ones in `rejected`.
@@ -34,7 +34,9 @@ def exchange_changes(body: dict[str, Any]) -> Response:
     user = get_current_user()
     entitlement = require_paid_plan(user)
     changes, rejected = _partition_changes(body)
-    result = sync_records(user, get_current_session_id(), body["cursor"], changes)
+    result = sync_records(
+        user, get_current_session_id(), changes, body["cursor"], body["page_size"]
+    )
 
     payload = response_schema.dump(
         {

@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from marshmallow import ValidationError, fields, pre_load
+from marshmallow import ValidationError, fields, pre_load, validate
 
 from coldre.billing.schemas import EntitlementSchema
 from coldre.schemas import ApiSchema, Instant
@@ -17,6 +17,7 @@ from coldre.sync.record_schemas import (
 )
 
 MAX_BATCH_SIZE = 500
+MAX_PAGE_SIZE = 2000
 RECORD_SCHEMAS = (FirearmSchema, DocumentSchema, AttachmentSchema, TombstoneSchema)
 
 
@@ -57,6 +58,13 @@ class AttachmentChangeSchema(ChangeSchema):
 
 class SyncRequestSchema(ApiSchema):
     cursor = fields.String(required=True, allow_none=True)
+    # A page has room for the stored record of every change.
+    page_size = fields.Integer(
+        strict=True,
+        load_default=MAX_BATCH_SIZE,
+        validate=validate.Range(MAX_BATCH_SIZE, MAX_PAGE_SIZE),
+        metadata={"description": "The most records that the response may hold."},
+    )
     firearms = fields.Nested(FirearmChangeSchema, many=True, required=True)
     documents = fields.Nested(DocumentChangeSchema, many=True, required=True)
     attachments = fields.Nested(AttachmentChangeSchema, many=True, required=True)

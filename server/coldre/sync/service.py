@@ -19,7 +19,7 @@ class SyncResult:
 
 
 def sync_records(
-    user: User, session_id: UUID, cursor: str | None, changes: Sequence[Change]
+    user: User, session_id: UUID, changes: Sequence[Change], cursor: str | None, page_size: int
 ) -> SyncResult:
     """Apply `changes`, and return their stored records with those written since `cursor`."""
     state = lock_state(user.id) if changes or user.sync_state is None else user.sync_state
@@ -28,7 +28,7 @@ def sync_records(
     bodies = apply_changes(state, changes) if changes else {}
 
     # Revisions after `initial_revision` are this request's own, and are in `bodies` already.
-    page = read_page(user.id, revision, initial_revision, bodies)
+    page = read_page(user.id, revision, initial_revision, bodies.keys(), page_size)
     has_more = page.end_revision < initial_revision
     next_cursor = format_cursor(state, page.end_revision if has_more else state.revision)
     db.session.commit()

@@ -1,7 +1,7 @@
 import pytest
 
 from coldre.sync.commands import expire_cursors
-from coldre.sync.schemas import MAX_BATCH_SIZE
+from coldre.sync.schemas import MAX_BATCH_SIZE, MAX_PAGE_SIZE
 from dev.sample_records import build_attachment, build_document, build_firearm, build_sync_request
 from tests.support import LATER, build_tombstone, get_error
 
@@ -73,6 +73,35 @@ def test_pull_is_paged(phone):
     pages = pull_pages(phone, phone.sync())
 
     assert [len(page["firearms"]) for page in pages] == [MAX_BATCH_SIZE, 1]
+
+
+def test_pull_is_paged_by_the_requested_page_size(phone):
+    phone.sync(firearms=build_firearms(MAX_BATCH_SIZE))
+    phone.sync(firearms=build_firearms(101))
+
+    first_page = phone.post("/sync", json={**build_sync_request(), "pageSize": 600}).json
+
+    assert [len(page["firearms"]) for page in pull_pages(phone, first_page)] == [600, 1]
+
+
+@pytest.mark.parametrize("page_size", [MAX_BATCH_SIZE - 1, MAX_PAGE_SIZE + 1, 600.5, "600", None])
+def test_invalid_page_size_is_refused(phone, page_size):
+    response = phone.post("/sync", json={**build_sync_request(), "pageSize": page_size})
+
+    assert get_error(response) == (422, "invalid_request")
+
+
+def test_page_lists_each_record_under_its_collection(phone, second_phone):
+    records = {
+        "firearms": [build_firearm()],
+        "documents": [build_document()],
+        "attachments": [build_attachment()],
+    }
+    phone.sync(**records)
+
+    page = second_phone.sync()
+
+    assert {name: page[name] for name in records} == records
 
 
 def test_page_shared_with_pushed_records_stays_within_the_limit_and_skips_none(phone, second_phone):

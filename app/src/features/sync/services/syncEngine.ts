@@ -20,6 +20,8 @@ import { pruneQueue } from "./pruneQueue";
 import { createSyncRequest } from "./wireFormat";
 
 const MAX_BATCH_SIZE = 500;
+const MAX_PAGE_SIZE = 2000;
+const MIN_PAGE_SIZE = MAX_BATCH_SIZE;
 const SYNC_TIMEOUT_MS = 60_000;
 
 interface SyncResult {
@@ -48,6 +50,8 @@ export function createSyncEngine({
   recordWriter,
   repository,
 }: Dependencies): SyncEngine {
+  let pageSize = MAX_PAGE_SIZE;
+
   /** Keeps the existing entries, whose changeId the server may have seen. */
   async function enqueueAllRecords(): Promise<void> {
     const queuedKeys = new Set((await changeQueue.list()).map(getRecordKey));
@@ -90,7 +94,7 @@ export function createSyncEngine({
         assertSession();
         return {
           sentChanges: changes,
-          request: createSyncRequest(repository, changes, cursor),
+          request: createSyncRequest(repository, changes, { cursor, pageSize }),
         };
       },
     );
@@ -166,7 +170,9 @@ export function createSyncEngine({
     for (;;) {
       try {
         const result = await runPass(batchSize, assertSession);
-        if (result) return result;
+        if (!result) continue;
+        pageSize = MAX_PAGE_SIZE;
+        return result;
       } catch (error) {
         if (hasCode(error, "cursor_expired") && !hasResetCursor) {
           // The server's database was restored, so it may lack any record.
@@ -179,6 +185,8 @@ export function createSyncEngine({
           // A proxy's body limit can be lower than the server's.
           batchSize = Math.ceil(batchSize / 4);
         } else {
+          // A large page can outlast the timeout on a slow link, so the retry asks for small ones.
+          if (hasStatus(error, null)) pageSize = MIN_PAGE_SIZE;
           throw error;
         }
       }

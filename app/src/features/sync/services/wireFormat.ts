@@ -23,7 +23,7 @@ const isTombstone = (record: SyncedRecord): record is Tombstone =>
 export function createSyncRequest(
   repository: RecordRepository,
   changes: QueuedChange[],
-  cursor: string | null,
+  page: Pick<Schemas["SyncRequest"], "cursor" | "pageSize">,
 ): Schemas["SyncRequest"] {
   function encodeChanges<Row extends SyncedRecord, Live>(
     type: RecordType,
@@ -43,7 +43,7 @@ export function createSyncRequest(
   }
 
   return {
-    cursor,
+    ...page,
     firearms: encodeChanges(
       "firearms",
       repository.firearms,
