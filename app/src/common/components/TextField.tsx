@@ -21,7 +21,8 @@ const useStyles = createStylesHook(({ colors, textScale }) => ({
     backgroundColor: colors.background,
   },
   multiline: { minHeight: 88 },
-  clearOfIcons: { paddingEnd: 48 },
+  // A margin, because Paper sets the padding itself.
+  clearOfIcons: { marginEnd: 32 },
   outline: { borderRadius: radii.input },
   highlightedOutline: {
     borderWidth: 2,

@@ -119,6 +119,6 @@ export function PinPad({
 }
 
 function formatCountdown(totalSeconds: number): string {
-  if (totalSeconds <= 60) return `${totalSeconds} s`;
-  return `${Math.ceil(totalSeconds / 60)} min`;
+  if (totalSeconds <= 60) return `${totalSeconds}\u00a0s`;
+  return `${Math.ceil(totalSeconds / 60)}\u00a0min`;
 }
