@@ -108,6 +108,11 @@ describe("a PDF with text", () => {
     });
   });
 
+  test("is read with 29,000 more characters on its page", async () => {
+    const bytes = await createPdf([PERMIT], { fillerLength: 29_000 });
+    expect(await setUp().readFile(bytes)).toMatchObject(PERMIT_FIELDS);
+  });
+
   test("is read when only an owner password restricts it", async () => {
     const bytes = await createPdf([PERMIT], {
       encryption: { ownerPassword: "owner" },
@@ -200,6 +205,10 @@ describe("the result is null for", () => {
     [
       "an unrelated PDF",
       () => createPdf(["# CONTA DE ENERGIA\nVencimento: 17/05/2026"]),
+    ],
+    [
+      "a page of over 30,000 characters",
+      () => createPdf([PERMIT], { fillerLength: 30_000 }),
     ],
     ["a PDF of 500 pages", () => createPdf(Array<string>(500).fill(PERMIT))],
   ])("%s", async (_description, createBytes) => {
