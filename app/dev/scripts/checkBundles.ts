@@ -1,6 +1,6 @@
 import { execFileSync } from "node:child_process";
 import { globSync, mkdtempSync, readFileSync, rmSync, statSync } from "node:fs";
-import { tmpdir } from "node:os";
+import { availableParallelism, tmpdir } from "node:os";
 import path from "node:path";
 
 import { APP_DIRECTORY, EXPO_CLI, EXPO_ENVIRONMENT } from "./processes";
@@ -28,6 +28,8 @@ function exportBundles(outputDirectory: string): void {
       EXPO_CLI,
       "export",
       ...platformArgs,
+      // Metro's default is one worker on two cores.
+      `--max-workers=${availableParallelism()}`,
       "--source-maps",
       "--output-dir",
       outputDirectory,
