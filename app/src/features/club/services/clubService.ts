@@ -88,9 +88,10 @@ export function createClubService(dependencies: Dependencies): ClubService {
   }
 
   async function refreshFeed(): Promise<void> {
-    await feedService
-      .refresh()
-      .catch((error: unknown) => logFailure("refreshFeed", error));
+    await feedService.refresh().catch((error: unknown) => {
+      // A refresh that outlives the session or the service is obsolete, not failed.
+      if (getUserId() !== null) logFailure("refreshFeed", error);
+    });
   }
 
   function refreshAndSync(): Promise<void> {

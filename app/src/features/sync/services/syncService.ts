@@ -106,7 +106,9 @@ export function createSyncService({
 
   async function runAfterPullTasks(): Promise<void> {
     for (const task of afterPullTasks) {
-      await task().catch((error: unknown) => logFailure("afterPull", error));
+      await task().catch((error: unknown) => {
+        if (!(error instanceof NoSessionError)) logFailure("afterPull", error);
+      });
     }
   }
 
