@@ -54,7 +54,7 @@ export const documents = sqliteTable(
   },
   (table) => [
     index("documents_by_firearm").on(table.firearmId),
-    // These two cover Home's summary and the reminders, which then read no table row.
+    // Covering indexes for Home's totals and for the reminders.
     index("active_documents_by_firearm")
       .on(table.firearmId, table.expiryDate, table.kind)
       .where(isActiveDocument),
