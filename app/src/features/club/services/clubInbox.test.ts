@@ -1,16 +1,15 @@
-import { migrateDatabase } from "@/database/migrateDatabase";
 import {
   createInboxService,
   type InboxService,
 } from "@/features/inbox/services/inboxService";
 
-import { MemoryDatabaseDriver } from "../../../../test/fakes/MemoryDatabaseDriver";
 import {
   createFeed,
   createItem,
   createMembership,
   createSession,
 } from "../../../../test/support/clubFixtures";
+import { openMigratedDatabase } from "../../../../test/support/database";
 import type { Feed } from "../domain/feed";
 
 import { removeClubNotices, updateClubNotices } from "./clubInbox";
@@ -26,10 +25,8 @@ const createNewsFeed = (...days: number[]) =>
 
 let inbox: InboxService;
 
-beforeEach(async () => {
-  const database = await new MemoryDatabaseDriver().open("00".repeat(32));
-  await migrateDatabase(database);
-  inbox = createInboxService(database);
+beforeEach(() => {
+  inbox = createInboxService(openMigratedDatabase());
 });
 
 function receiveFeeds(...feeds: Feed[]) {

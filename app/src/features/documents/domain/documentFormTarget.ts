@@ -1,7 +1,4 @@
-import {
-  findOwner,
-  type Collection,
-} from "@/features/firearms/domain/collection";
+import type { Collection } from "@/features/firearms/domain/collection";
 import type { Firearm } from "@/features/firearms/domain/firearm";
 
 import {
@@ -9,6 +6,7 @@ import {
   type DocumentKind,
   type WalletDocument,
 } from "./document";
+import { selectActive, type DocumentEntry } from "./documentEntry";
 
 const PERSONAL_KINDS: DocumentKind[] = [
   "cr",
@@ -38,19 +36,19 @@ interface TargetIds {
 
 export function resolveFormTarget(
   collection: Collection,
-  documents: WalletDocument[],
+  entries: DocumentEntry[],
   { documentId, firearmId, renewedDocumentId }: TargetIds,
 ): DocumentFormTarget {
-  const original = documents.find(({ id }) => id === documentId);
-  const renewed = documents.find(({ id }) => id === renewedDocumentId);
+  const findDocument = (id: string | undefined) =>
+    entries.find(({ document }) => document.id === id)?.document;
+  const original = findDocument(documentId);
+  const renewed = findDocument(renewedDocumentId);
   const existing = original ?? renewed;
   const firearm = collection.firearmsById.get(
     existing?.firearmId ?? firearmId ?? "",
   )?.firearm;
 
-  const copies = existing
-    ? findPermitCopies(collection, documents, existing)
-    : [];
+  const copies = existing ? findPermitCopies(entries, existing) : [];
   const coveredIds = [
     firearm?.id,
     ...(original ? copies.map((copy) => copy.firearmId) : []),
@@ -74,22 +72,21 @@ export function resolveFormTarget(
 
 /** The active transit permits of other firearms that have the same number and dates. */
 function findPermitCopies(
-  collection: Collection,
-  documents: WalletDocument[],
+  entries: DocumentEntry[],
   permit: WalletDocument,
 ): WalletDocument[] {
-  return documents
+  return selectActive(entries)
     .filter(
-      ({ archived, kind, number, issueDate, expiryDate }) =>
-        !archived &&
+      ({ firearm, isLocked }) =>
+        firearm && !isLocked && firearm.id !== permit.firearmId,
+    )
+    .map(({ document }) => document)
+    .filter(
+      ({ kind, number, issueDate, expiryDate }) =>
         kind === "transit" &&
         kind === permit.kind &&
         number === permit.number &&
         issueDate === permit.issueDate &&
         expiryDate === permit.expiryDate,
-    )
-    .filter((copy) => {
-      const owner = findOwner(collection, copy);
-      return owner && !owner.isLocked && copy.firearmId !== permit.firearmId;
-    });
+    );
 }

@@ -18,6 +18,7 @@ import {
 } from "@/features/extraction/hooks/useFirearmOffer";
 import { useCollection } from "@/features/firearms/hooks/useCollection";
 
+import { buildDocumentEntries } from "../domain/documentEntry";
 import {
   toDocumentFormValues,
   type DocumentFormValues,
@@ -52,7 +53,11 @@ export function useDocumentForm({
   const collection = useCollection();
   // Kept from the first render, so that a sync cannot pull the record from under the form.
   const [target] = useState(() =>
-    resolveFormTarget(collection, repository.documents.listLive(), targetIds),
+    resolveFormTarget(
+      collection,
+      buildDocumentEntries(collection, repository.documents.listLive()),
+      targetIds,
+    ),
   );
   const { original, renewed, firearm, renewedCopies } = target;
   const draft = useResumedDraft(resumesDraft);

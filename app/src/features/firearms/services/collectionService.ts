@@ -45,14 +45,14 @@ export function createCollectionService({
   repository,
   today,
 }: Dependencies): CollectionService {
-  const loadCurrent = () =>
+  const loadCurrentCollection = () =>
     loadCollection(
       repository,
       today.store.getState(),
       plans.store.getState().planId,
     );
-  const store = createStore(loadCurrent);
-  const reloadCollection = () => store.setState(loadCurrent());
+  const store = createStore(loadCurrentCollection);
+  const reloadCollection = () => store.setState(loadCurrentCollection());
 
   return {
     store,
